@@ -25,3 +25,7 @@ export function addCalendarMonths(date: string, monthCount: number): string {
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
+
+export function getSecondsUntilUtcMidnight(): number {
+  return Math.ceil((millisecondsInDay - (Date.now() % millisecondsInDay)) / 1000);
+}

@@ -6,7 +6,7 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_CHECKPOINT_COUNT = 60;
 const MAX_DESTINATION_LENGTH = 500;
 const MAX_LOCALE_LENGTH = 100;
-const MAX_SPAN_DAYS = 1000;
+export const MAX_SPAN_DAYS = 1000;
 
 function isLanguageTag(value: string): boolean {
   try {
