@@ -10,7 +10,7 @@ function createIntegerSchema(min: number, max: number) {
 const limitSchema = createIntegerSchema(1, 1_000_000_000);
 
 export const serverConfigSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   RATE_LIMIT_HMAC_SECRET: z
     .string()
     .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),

@@ -1,10 +1,13 @@
-import { once } from 'node:events';
-
 import type { Logger } from 'pino';
 
 import type { AppOptions } from './app.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
+
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  // The listeners stay, so that a duplicate signal forwarded by npm does not interrupt the drain.
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
 /** Serves until SIGTERM or SIGINT. A failure to start logs one line and exits with code 1. */
 export async function runServerProcess(createOptions: (logger: Logger) => AppOptions) {
@@ -26,7 +29,7 @@ export async function runServerProcess(createOptions: (logger: Logger) => AppOpt
     process.exit(1);
   }
 
-  const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: server.port }, 'Server listening');
 
   await shutdownSignal;

@@ -12,12 +12,15 @@ function createInvalidBodyError(): ApiError {
   });
 }
 
-/** Replaces the parser's errors, which hold the whole body. */
+/** Does not keep `error` as the cause, because it holds the whole body. */
+function convertParserError(error: unknown): ApiError {
+  const isTooLarge = error instanceof Error && 'status' in error && error.status === 413;
+  return isTooLarge ? new ApiError('payload_too_large') : createInvalidBodyError();
+}
+
 export const readJsonBody: RequestHandler = (request, response, next) => {
-  jsonParser(request, response, (error?: { status?: number }) => {
-    if (error === undefined) next();
-    else if (error.status === 413) next(new ApiError('payload_too_large'));
-    else next(createInvalidBodyError());
+  jsonParser(request, response, (error?: unknown) => {
+    next(error === undefined ? undefined : convertParserError(error));
   });
 };
 

@@ -15,7 +15,7 @@ export interface RateLimiter {
   consumeDiagnosticsQuota(clientAddress: string | undefined): Promise<void>;
 }
 
-/** `consume` rejects with a `RateLimiterRes` above the limit, and otherwise with the query's error. */
+/** `consume` rejects with a `RateLimiterRes` above the limit, or with the query's error. */
 function throwQuotaError(rejection: unknown): never {
   if (!(rejection instanceof RateLimiterRes)) throwDatabaseUnavailable(rejection);
 
