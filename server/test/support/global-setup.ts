@@ -1,0 +1,1 @@
+export { assertDatabaseReachable as setup } from './temporary-database.js';
