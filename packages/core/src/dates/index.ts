@@ -1,0 +1,3 @@
+export * from './calendar-date';
+export * from './local-time';
+export * from './month-grid';

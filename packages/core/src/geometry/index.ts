@@ -1,0 +1,3 @@
+export * from './fitted-layout';
+export * from './random';
+export * from './spline';

@@ -1,0 +1,15 @@
+/** Returns a generator of numbers in [0, 1) whose sequence depends only on `seed`. */
+export function createSeededRandom(seed: string): () => number {
+  // FNV-1a hashes the seed into the state of a Mulberry32 generator.
+  let state = 0x811c9dc5;
+  for (let index = 0; index < seed.length; index += 1) {
+    state = Math.imul(state ^ seed.charCodeAt(index), 0x01000193);
+  }
+
+  return function getRandom() {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+}

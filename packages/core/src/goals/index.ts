@@ -1,0 +1,4 @@
+export * from './ordering';
+export * from './progress';
+export * from './schema';
+export * from './storage';

@@ -1,0 +1,17 @@
+export * from './api';
+export * from './backup';
+export * from './calendar';
+export * from './checkpoints';
+export * from './dates';
+export * from './db/database';
+export type * from './device';
+export * from './drafts';
+export * from './geometry';
+export * from './goals';
+export * from './journal';
+export * from './planning';
+export * from './reminders';
+export * from './settings';
+export * from './templates';
+export * from './text';
+export * from './timeline';

@@ -1,0 +1,15 @@
+import type { KeyValueStore } from '../src/device';
+
+export function createFakeKeyValueStore(): KeyValueStore {
+  const values = new Map<string, string>();
+
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}
