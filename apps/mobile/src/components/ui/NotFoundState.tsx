@@ -1,0 +1,21 @@
+import Telescope from 'lucide-react-native/icons/telescope';
+
+import { Button } from './Button';
+import { MessageState } from './MessageState';
+import { navigateHome } from '../../lib/navigation';
+
+export interface NotFoundStateProps {
+  title: string;
+  message?: string;
+}
+
+export function NotFoundState({
+  title,
+  message = 'It may have been deleted.',
+}: NotFoundStateProps) {
+  return (
+    <MessageState icon={Telescope} title={title} message={message}>
+      <Button label="Back to your sky" onPress={navigateHome} />
+    </MessageState>
+  );
+}

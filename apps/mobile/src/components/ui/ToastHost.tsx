@@ -1,0 +1,131 @@
+import { useIsFocused } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  FadeInDown,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { dismissToast, TOAST_DURATION_MS, useToastStore, type Toast } from '../../lib/toast-store';
+import { colors, motion, radii, shadows, sizes, spacing } from '../../theme';
+
+export interface ToastHostProps {
+  bottomOffset: number;
+}
+
+const variants = {
+  success: { icon: Check, color: colors.accent },
+  error: { icon: CircleAlert, color: colors.danger },
+};
+
+function CountdownBar({ expiresAt }: Pick<Toast, 'expiresAt'>) {
+  const remainingFraction = useSharedValue(1);
+  const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
+
+  useEffect(() => {
+    const remainingMs = Math.max(0, expiresAt - Date.now());
+    remainingFraction.set(remainingMs / TOAST_DURATION_MS);
+    // The bar tells how long the actions remain, so it also runs with reduced motion.
+    remainingFraction.set(
+      withTiming(0, {
+        duration: remainingMs,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }, [expiresAt, remainingFraction]);
+
+  return <Animated.View style={[styles.countdownBar, barStyle]} />;
+}
+
+function ToastCard({ message, variant = 'success', icon, actions = [], expiresAt }: Toast) {
+  const Icon = icon ?? variants[variant].icon;
+
+  return (
+    <Animated.View entering={FadeInDown.duration(motion.normalMs)} style={styles.toast}>
+      <View style={styles.message}>
+        <Icon size={sizes.iconMedium} color={variants[variant].color} />
+        <AppText role="alert" style={styles.messageText}>
+          {message}
+        </AppText>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              label={label}
+              variant="link"
+              size="compact"
+              onPress={() => {
+                dismissToast();
+                onPress();
+              }}
+            />
+          ))}
+        </View>
+      )}
+      {actions.length > 0 && <CountdownBar expiresAt={expiresAt} />}
+    </Animated.View>
+  );
+}
+
+export function ToastHost({ bottomOffset }: ToastHostProps) {
+  const toast = useToastStore((state) => state.toast);
+  const isScreenFocused = useIsFocused();
+  if (!toast || !isScreenFocused) return null;
+
+  return (
+    <KeyboardStickyView style={[styles.host, { bottom: bottomOffset }]}>
+      <ToastCard key={toast.expiresAt} {...toast} />
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderColor: colors.border,
+    borderWidth: sizes.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceSelected,
+    boxShadow: shadows.raised,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  messageText: { flex: 1 },
+  actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.lg },
+  countdownBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xxs,
+    transformOrigin: 'left',
+    backgroundColor: colors.accent,
+  },
+});

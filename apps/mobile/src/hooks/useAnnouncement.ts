@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+import { announceMessage } from '../lib/announce';
+
+/** Announces `message` when it appears or changes. iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) announceMessage(message);
+  }, [message]);
+}

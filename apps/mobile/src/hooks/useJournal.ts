@@ -1,0 +1,1 @@
+export const journalKeys = { all: ['journal'] as const };

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to the home screen if the current screen is the only one in the stack. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function navigateHome(): void {
+  router.dismissTo('/');
+}
+
+/** With `checkpointId`, the screen opens with that checkpoint's sheet up. */
+export function navigateToGoal(goalId: string, checkpointId?: string): void {
+  router.navigate({ pathname: '/goals/[goalId]', params: { goalId, checkpointId } });
+}
+
+/** Without `entryId`, the editor starts a new entry. */
+export function navigateToEntryEditor(checkpointId: string, entryId?: string): void {
+  router.navigate({ pathname: '/journal/editor', params: { checkpointId, entryId } });
+}
