@@ -1,1 +1,3 @@
-export {};
+export * from './counts';
+export * from './photo-cleanup';
+export * from './schema';
