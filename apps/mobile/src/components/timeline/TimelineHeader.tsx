@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Settings from 'lucide-react-native/icons/settings';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatters, useToday } from '../../providers/CalendarProvider';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+export function TimelineHeader() {
+  const today = useToday();
+  const { formatLongDate } = useDateFormatters();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText variant="overline" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
+          {formatLongDate(today)}
+        </AppText>
+        <AppText role="heading" variant="display">
+          Your sky
+        </AppText>
+      </View>
+      <IconButton label="Journal" icon={BookOpen} onPress={() => router.navigate('/journal')} />
+      <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
+  text: { flex: 1 },
+});
