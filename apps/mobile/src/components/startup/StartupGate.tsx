@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { FatalErrorScreen } from './FatalErrorScreen';
 import { useSettings } from '../../hooks/useSettings';
 import { useStartup } from '../../hooks/useStartup';
@@ -15,7 +16,10 @@ function StartedApp({ children }: PropsWithChildren) {
 
   return (
     <MotionProvider isReducedInSettings={reduceMotion}>
-      <CalendarProvider>{children}</CalendarProvider>
+      <CalendarProvider>
+        {children}
+        <BackgroundTasks />
+      </CalendarProvider>
     </MotionProvider>
   );
 }
