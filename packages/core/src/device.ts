@@ -70,6 +70,8 @@ export interface PhotoPicker {
   pickPhotos(maxCount: number): Promise<string[]>;
   /** Returns an upright JPEG with no location metadata and no side above `maxSidePixels`. */
   encodePhoto(uri: string, maxSidePixels: number): Promise<Uint8Array>;
+  /** Deletes the copies that picking and encoding leave in the cache. They can hold GPS tags. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 /** The app's private files. Every path is relative to the documents directory. */
