@@ -116,6 +116,8 @@ export interface ExternalFiles {
 }
 
 export interface TonePlayer {
+  /** Loads the tones, so that the first one plays without a delay. Later calls do nothing. */
+  loadTones(): Promise<void>;
   /** `degree` is an integer from 0 to 6 and `volume` is from 0 to 1. */
   playTone(degree: number, volume: number): Promise<void>;
 }

@@ -44,7 +44,10 @@ export async function createTestServices(options: TestServicesOptions = {}) {
       openAppSettings: jest.fn<Promise<void>, []>().mockResolvedValue(),
       openExactAlarmSettings: jest.fn<Promise<void>, []>().mockResolvedValue(),
     },
-    tonePlayer: { playTone: jest.fn<Promise<void>, [number, number]>().mockResolvedValue() },
+    tonePlayer: {
+      loadTones: async () => undefined,
+      playTone: jest.fn<Promise<void>, [number, number]>().mockResolvedValue(),
+    },
   } satisfies Services;
 
   if (options.now) services.clock.setNow(options.now);
