@@ -1,13 +1,3 @@
-body {
-  background: #03040e;
-  color-scheme: dark;
-}
-
-/* A phone's scroll indicators take no space. */
-body:not(.desktop) * {
-  scrollbar-width: none;
-}
-
 body.desktop {
   display: flex;
   align-items: center;

@@ -6,6 +6,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 
 import { isDesktopWindow, renderDesktopFrame } from './desktop-frame';
+import './phone-defaults.css';
 
 async function startPreview() {
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });

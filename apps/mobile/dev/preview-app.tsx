@@ -10,6 +10,7 @@ import { createPreviewServices, type PreviewServices } from './preview-services'
 import { usePreviewState } from './preview-state';
 import { createSampleData } from './sample-data/sample-data';
 import { drawSamplePhoto } from './sample-data/sample-photo';
+import { installReturnKeyHandler } from './stand-ins/return-key';
 import { openSqlConnection } from '../src/device/sql-connection';
 
 declare global {
@@ -41,6 +42,7 @@ export async function renderPreviewApp(): Promise<void> {
   const services = await createPreviewServices();
   await loadPendingData(services);
   window.starwendPreview = { state: usePreviewState, services };
+  installReturnKeyHandler();
 
   registerRootComponent(function PreviewRoot() {
     return <App deviceServices={services} />;
