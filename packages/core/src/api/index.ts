@@ -1,1 +1,1 @@
-export {};
+export { sendDiagnostics } from './diagnostics';

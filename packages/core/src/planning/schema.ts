@@ -1,10 +1,4 @@
-import type { Checkpoint, Goal } from '../goals/schema';
+import type { components } from '../api/schema';
 
-export interface PlanRequest extends Pick<
-  Goal,
-  'title' | 'destination' | 'startDate' | 'targetDate' | 'rhythmUnit' | 'rhythmInterval'
-> {
-  locale: string;
-}
-
-export type PlanItem = Pick<Checkpoint, 'title' | 'dueDate'>;
+export type PlanRequest = components['schemas']['PlanRequest'];
+export type PlanItem = components['schemas']['PlanCheckpoint'];

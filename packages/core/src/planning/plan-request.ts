@@ -1,0 +1,23 @@
+import { getDateRangeError, goalFieldsSchema } from '../goals/schema';
+import type { PlanRequest } from './schema';
+
+// Parsing trims the text and drops every other field, so nothing else can leave the phone.
+const sharedFieldsSchema = goalFieldsSchema
+  .pick({
+    title: true,
+    destination: true,
+    startDate: true,
+    targetDate: true,
+    rhythmUnit: true,
+    rhythmInterval: true,
+  })
+  .refine((fields) => getDateRangeError(fields) === undefined);
+
+/** Returns `undefined` if the text or the dates of `goal` are invalid. */
+export function buildPlanRequest(
+  goal: Omit<PlanRequest, 'locale'>,
+  locale: string,
+): PlanRequest | undefined {
+  const { data: fields } = sharedFieldsSchema.safeParse(goal);
+  return fields && { ...fields, locale };
+}
