@@ -1,4 +1,11 @@
-import { loadSettings, updateSettings, type Settings, type SettingsServices } from '@starwend/core';
+import {
+  loadSettings,
+  setCloudConsent,
+  updateSettings,
+  type Services,
+  type Settings,
+  type SettingsServices,
+} from '@starwend/core';
 import { queryOptions, useMutation, useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
 import { useServices } from '../providers/services';
@@ -14,12 +21,23 @@ export function useSettings(): Settings {
   return useSuspenseQuery(getSettingsQueryOptions(useServices())).data;
 }
 
-export function useUpdateSettings() {
+/** Runs a use case that returns the stored settings, and caches them. */
+function useSettingsMutation<Input>(
+  writeSettings: (services: Services, input: Input) => Promise<Settings>,
+) {
   const services = useServices();
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (changes: Partial<Settings>) => updateSettings(services, changes),
+    mutationFn: (input: Input) => writeSettings(services, input),
     onSuccess: (settings) => queryClient.setQueryData(settingsKeys.all, settings),
   });
+}
+
+export function useUpdateSettings() {
+  return useSettingsMutation(updateSettings);
+}
+
+export function useSetCloudConsent() {
+  return useSettingsMutation(setCloudConsent);
 }

@@ -24,8 +24,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     // A migration that rebuilds a table drops it, which would cascade with foreign keys on.
     await connection.executeScript('PRAGMA foreign_keys = OFF');
     await applyMigrations(connection, migrationScripts);
-    // secure_delete overwrites deleted text instead of leaving it in free pages.
-    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await connection.executeScript('PRAGMA foreign_keys = ON');
+    // Deleted text must stay neither in free pages nor in a write-ahead log.
+    await connection.executeScript('PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE');
   } catch (error) {
     await connection.close();
     throw error;

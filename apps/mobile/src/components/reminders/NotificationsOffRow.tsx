@@ -1,0 +1,28 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import BellOff from 'lucide-react-native/icons/bell-off';
+
+import { useOpenSystemSettings } from '../../hooks/useSystemSettings';
+import { colors } from '../../theme';
+import { ListRow } from '../ui/ListRow';
+
+export interface NotificationsOffRowProps {
+  title: string;
+}
+
+export const NOTIFICATIONS_OFF_MESSAGE = 'Notifications off in system settings';
+
+/** Replaces a reminder row while the permission is denied. */
+export function NotificationsOffRow({ title }: NotificationsOffRowProps) {
+  const openSettings = useOpenSystemSettings();
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={NOTIFICATIONS_OFF_MESSAGE}
+      icon={BellOff}
+      iconColor={colors.overdue}
+      trailingIcon={ArrowUpRight}
+      onPress={openSettings.mutate}
+    />
+  );
+}
