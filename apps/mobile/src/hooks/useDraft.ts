@@ -24,11 +24,16 @@ export function useUpdateDraft() {
   return useStore(useDraftStore(), ({ updateDraft }) => updateDraft);
 }
 
-/** Returns `error`, unless `text` is blank and the user has not yet tried to continue. */
-export function useVisibleError(text: string, error: string | undefined): string | undefined {
-  return useStore(useDraftStore(), ({ isSubmitted }) =>
-    isSubmitted || text.trim() !== '' ? error : undefined,
+/** Returns `getError(text)`, unless `text` is blank and the user has not yet tried to continue. */
+export function useVisibleError(
+  text: string,
+  getError: (text: string) => string | undefined,
+): string | undefined {
+  const isVisible = useStore(
+    useDraftStore(),
+    ({ isSubmitted }) => isSubmitted || text.trim() !== '',
   );
+  return isVisible ? getError(text) : undefined;
 }
 
 export function useDraftContext(): DraftContext {

@@ -1,0 +1,91 @@
+import {
+  getTitleError,
+  removeDraftCheckpoint,
+  renameDraftCheckpoint,
+  setDraftCheckpointDate,
+} from '@starwend/core';
+import Sparkle from 'lucide-react-native/icons/sparkle';
+import { useState } from 'react';
+
+import { CheckpointInputRow } from './CheckpointInputRow';
+import { DueDateButton } from './DueDateButton';
+import { useDraft, useUpdateDraft, useVisibleError } from '../../hooks/useDraft';
+import type { SequencedInputProps } from '../../hooks/useInputSequence';
+import { formatCount } from '../../lib/formatters';
+import { useDateFormatters } from '../../providers/CalendarProvider';
+import { colors, goalColors, sizes } from '../../theme';
+import { ScrollAnchor } from '../ui/AnchoredScrollView';
+import { AppText } from '../ui/AppText';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+export interface DraftCheckpointRowProps {
+  index: number;
+  inputProps: SequencedInputProps | undefined;
+}
+
+export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProps) {
+  const { checkpoint, range, color } = useDraft((draft) => ({
+    checkpoint: draft.checkpoints[index],
+    range: draft.validRange,
+    color: goalColors[draft.color],
+  }));
+  const error = useVisibleError(checkpoint?.title ?? '', getTitleError);
+  const updateDraft = useUpdateDraft();
+  const { formatDate, formatShortDate } = useDateFormatters();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  if (!checkpoint) return null;
+
+  const { id, title, dueDate, entryIds, hasCustomTitle } = checkpoint;
+  const isDone = checkpoint.status === 'done';
+
+  function removeCheckpoint() {
+    updateDraft((draft) => removeDraftCheckpoint(draft, id));
+  }
+
+  function requestRemoval() {
+    if (entryIds.length > 0) setIsConfirmingRemoval(true);
+    else removeCheckpoint();
+  }
+
+  return (
+    <ScrollAnchor name={`checkpoint:${id}`}>
+      <CheckpointInputRow
+        position={index + 1}
+        marker={isDone ? <Sparkle size={sizes.iconSmall} color={color} fill={color} /> : undefined}
+        title={title}
+        error={error}
+        inputProps={{ ...inputProps, autoFocus: title === '', selectTextOnFocus: !hasCustomTitle }}
+        onChangeTitle={(text) => updateDraft((draft) => renameDraftCheckpoint(draft, id, text))}
+        onRemove={isDone ? undefined : requestRemoval}
+      >
+        {isDone ? (
+          <AppText
+            aria-label={`Lit, due ${formatDate(dueDate)}`}
+            variant="smallStrong"
+            color={colors.textMuted}
+            align="right"
+          >
+            {formatShortDate(dueDate)}
+          </AppText>
+        ) : (
+          <DueDateButton
+            position={index + 1}
+            dueDate={dueDate}
+            range={range}
+            color={color}
+            onChange={(date) => updateDraft((draft) => setDraftCheckpointDate(draft, id, date))}
+          />
+        )}
+      </CheckpointInputRow>
+      {isConfirmingRemoval && (
+        <ConfirmDialog
+          title="Remove this checkpoint?"
+          message={`Its ${formatCount(entryIds.length, 'journal entry', 'journal entries')} and any photos will be deleted when you save.`}
+          confirmLabel="Remove"
+          onConfirm={removeCheckpoint}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </ScrollAnchor>
+  );
+}

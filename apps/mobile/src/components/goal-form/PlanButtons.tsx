@@ -1,0 +1,53 @@
+import { findInvalidGoalField, hasValidDates, type DraftField } from '@starwend/core';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Keyboard } from 'react-native';
+
+import { useCheckpointReplacement } from './useCheckpointReplacement';
+import { useDraftStore } from '../../hooks/useDraft';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+
+export interface PlanButtonsProps {
+  onInvalidField: (field: DraftField) => void;
+}
+
+export function PlanButtons({ onInvalidField }: PlanButtonsProps) {
+  const store = useDraftStore();
+  // The keyboard would cover the generated list.
+  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(() =>
+    Keyboard.dismiss(),
+  );
+
+  function generateCheckpoints() {
+    if (hasValidDates(store.getState().draft)) replaceCheckpoints({ kind: 'generator' });
+    else onInvalidField('dates');
+  }
+
+  function openPlanner() {
+    const invalidField = findInvalidGoalField(store.getState().draft);
+    if (invalidField) onInvalidField(invalidField);
+    else router.navigate('/draft/plan');
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label="Generate checkpoints"
+          variant="secondary"
+          size="compact"
+          onPress={generateCheckpoints}
+        />
+        <Button
+          label="Plan with AI"
+          icon={Sparkles}
+          variant="secondary"
+          size="compact"
+          onPress={openPlanner}
+        />
+      </ButtonRow>
+      {replacementDialog}
+    </>
+  );
+}
