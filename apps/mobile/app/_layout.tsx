@@ -17,9 +17,12 @@ function RootStack() {
   const isMotionReduced = useIsMotionReduced();
 
   return (
-    <Stack
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-    />
+    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
+      <Stack.Screen name="index" />
+      <Stack.Screen name="goals/[goalId]/summary" options={{ animation: 'fade' }} />
+      {/* On iOS, the back gesture would take the swipe to the previous photo. */}
+      <Stack.Screen name="journal/photo" options={{ animation: 'fade', gestureEnabled: false }} />
+    </Stack>
   );
 }
 

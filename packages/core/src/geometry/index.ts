@@ -1,3 +1,5 @@
-export * from './fitted-layout';
+export * from './axis-layout';
+export * from './diagonal-layout';
 export * from './random';
 export * from './spline';
+export * from './spline-samples';

@@ -1,3 +1,4 @@
+export * from './lifecycle';
 export * from './ordering';
 export * from './progress';
 export * from './schema';

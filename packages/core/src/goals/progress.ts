@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../dates';
+import { countDaysBetween, toLocalDate, type CalendarDate } from '../dates';
 import type { Checkpoint, Goal } from './schema';
 
 export type CheckpointState = 'done' | 'pending' | 'overdue';
@@ -44,4 +44,29 @@ export function getGoalProgress(goal: Goal, today: CalendarDate): GoalProgress {
     totalCount: goal.checkpoints.length,
     nextCheckpoint: pendingCheckpoints[0],
   };
+}
+
+export interface GoalCompletion {
+  /** The local date of the latest `completedAt`. */
+  completionDate: CalendarDate;
+  /** From the start date, or from the first completion if that came earlier. At least 1. */
+  dayCount: number;
+}
+
+/** Returns `undefined` while any checkpoint is pending. */
+export function getGoalCompletion(goal: Goal, timeZone: string): GoalCompletion | undefined {
+  const timestamps = goal.checkpoints.flatMap(({ completedAt }) => completedAt ?? []).sort();
+  const [firstTimestamp] = timestamps;
+  const lastTimestamp = timestamps.at(-1);
+  if (!firstTimestamp || !lastTimestamp || timestamps.length < goal.checkpoints.length) {
+    return undefined;
+  }
+
+  const completionDate = toLocalDate(lastTimestamp, timeZone);
+  const dayCount = Math.max(
+    1,
+    countDaysBetween(goal.startDate, completionDate),
+    countDaysBetween(toLocalDate(firstTimestamp, timeZone), completionDate),
+  );
+  return { completionDate, dayCount };
 }

@@ -1,20 +1,25 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
-import { GoalHeading } from '../../../src/components/goal-detail/GoalHeading';
+import { GoalDetail } from '../../../src/components/goal-detail/GoalDetail';
 import { QueryFallbackScreen } from '../../../src/components/ui/QueryFallbackScreen';
-import { Screen } from '../../../src/components/ui/Screen';
-import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
 import { useGoal } from '../../../src/hooks/useGoals';
 
+// The param is the only record of the open sheet, so a tap, a reminder and a link all act alike.
+function selectCheckpoint(checkpointId: string | undefined) {
+  router.setParams({ checkpointId });
+}
+
 export default function GoalDetailScreen() {
-  const { goalId } = useLocalSearchParams<{ goalId: string }>();
-  const goalQuery = useGoal(goalId);
-  if (!goalQuery.data) return <QueryFallbackScreen query={goalQuery} subject="goal" />;
+  const params = useLocalSearchParams<{ goalId: string; checkpointId?: string }>();
+  const query = useGoal(params.goalId);
+  if (!query.data) return <QueryFallbackScreen query={query} subject="goal" />;
 
   return (
-    <Screen>
-      <ScreenHeader />
-      <GoalHeading goal={goalQuery.data} />
-    </Screen>
+    <GoalDetail
+      key={params.goalId}
+      goal={query.data}
+      selectedCheckpointId={params.checkpointId}
+      onSelectCheckpoint={selectCheckpoint}
+    />
   );
 }

@@ -20,21 +20,32 @@ export interface FittedPathOptions {
   maxScale: number;
 }
 
-const layoutFunctions = { horizontal: computeHorizontalLayout, diagonal: computeDiagonalLayout };
-
-/** The width that each checkpoint needs for its marker to stay apart from the next, at scale 1. */
+// The room that each checkpoint needs for its marker to stay apart from the others, at scale 1.
 const WIDTH_PER_MARKER = 18;
-const MIN_SCALE = 0.22;
+const AREA_PER_MARKER = 80 * 80;
+const MIN_SCALE = 0.18;
+
+const layouts = {
+  horizontal: {
+    computePoints: computeHorizontalLayout,
+    getUncrowdedScale: ({ width }: Size, count: number) => width / (count * WIDTH_PER_MARKER),
+  },
+  diagonal: {
+    computePoints: computeDiagonalLayout,
+    getUncrowdedScale: ({ width, height }: Size, count: number) =>
+      Math.sqrt((width * height) / (count * AREA_PER_MARKER)),
+  },
+};
 
 /** Lays a whole path out within `size`, with room at the edges for the markers. */
 export function computeFittedDrawing(options: FittedPathOptions, size: Size): PathDrawing {
   const { shape, color, layout, maxScale } = options;
   const states = options.states ?? shape.checkpoints.map((): CheckpointState => 'pending');
-  const uncrowdedScale = size.width / (shape.checkpoints.length * WIDTH_PER_MARKER);
+  const uncrowdedScale = layouts[layout].getUncrowdedScale(size, shape.checkpoints.length);
   const scale = Math.max(MIN_SCALE, Math.min(maxScale, uncrowdedScale));
   const inset = MARKER_GLOW_RADIUS * scale * (states.includes('done') ? 1 : 0.4);
   const innerSize = { width: size.width - inset * 2, height: size.height - inset * 2 };
-  const points = layoutFunctions[layout](shape, innerSize).map(({ x, y }) => ({
+  const points = layouts[layout].computePoints(shape, innerSize).map(({ x, y }) => ({
     x: x + inset,
     y: y + inset,
   }));

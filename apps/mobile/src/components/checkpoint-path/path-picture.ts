@@ -31,7 +31,7 @@ export interface PathDrawing {
 /** Skia's default bounds start at the origin, and would cull whatever lies left of or above it. */
 export const PICTURE_BOUNDS = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
-export const FINAL_MARKER_SCALE = 1.35;
+const FINAL_MARKER_SCALE = 1.35;
 
 /** Stacked translucent strokes look like a blurred glow and cost far less per frame. */
 export const COMPLETED_PATH_STROKES = [
@@ -40,6 +40,22 @@ export const COMPLETED_PATH_STROKES = [
   { width: 6, opacity: 0.09 },
   { width: 2, opacity: 0.95 },
 ];
+
+/** Lines shrink more slowly than markers, so that they stay visible in small drawings. */
+function getLineScale(scale: number): number {
+  return Math.sqrt(scale);
+}
+
+export function getCompletedStrokes({ color, scale }: PathDrawing) {
+  return COMPLETED_PATH_STROKES.map(({ width, opacity }) => ({
+    color: applyOpacity(goalColors[color], opacity),
+    strokeWidth: width * getLineScale(scale),
+  }));
+}
+
+export function getMarkerScale({ states, scale }: PathDrawing, pointIndex: number): number {
+  return pointIndex === states.length ? scale * FINAL_MARKER_SCALE : scale;
+}
 
 export function createSplinePath(segments: readonly CubicSegment[]): SkPath {
   const builder = Skia.PathBuilder.Make();
@@ -51,16 +67,13 @@ export function createSplinePath(segments: readonly CubicSegment[]): SkPath {
 }
 
 /** Draws the line: solid up to the furthest done checkpoint and dotted after it. */
-export function drawSegments(
-  canvas: SkCanvas,
-  { points, states, color, scale }: PathDrawing,
-): void {
-  // Lines shrink more slowly than markers, so that they stay visible in small drawings.
-  const lineScale = Math.sqrt(scale);
-  const completedPaints = COMPLETED_PATH_STROKES.map(({ width, opacity }) =>
-    createStrokePaint(applyOpacity(goalColors[color], opacity), width * lineScale),
+export function drawSegments(canvas: SkCanvas, drawing: PathDrawing): void {
+  const { points, states, scale } = drawing;
+  const completedPaints = getCompletedStrokes(drawing).map(({ color, strokeWidth }) =>
+    createStrokePaint(color, strokeWidth),
   );
-  const dottedPaint = createStrokePaint(applyOpacity(colors.pending, 0.55), 1.3 * lineScale);
+  const dottedColor = applyOpacity(colors.pending, 0.55);
+  const dottedPaint = createStrokePaint(dottedColor, 1.3 * getLineScale(scale));
   dottedPaint.setStrokeCap(StrokeCap.Round);
   dottedPaint.setPathEffect(Skia.PathEffect.MakeDash([1.5, 5]));
   const lastDoneIndex = states.lastIndexOf('done');
@@ -73,9 +86,10 @@ export function drawSegments(
   });
 }
 
-export function drawMarkers(canvas: SkCanvas, { points, states, color, scale }: PathDrawing): void {
+export function drawMarkers(canvas: SkCanvas, drawing: PathDrawing): void {
+  const { points, states, color } = drawing;
   points.forEach(({ x, y }, index) => {
-    const markerScale = index === states.length ? scale * FINAL_MARKER_SCALE : scale;
+    const markerScale = getMarkerScale(drawing, index);
     canvas.save();
     canvas.translate(x, y);
     canvas.scale(markerScale, markerScale);

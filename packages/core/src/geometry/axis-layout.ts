@@ -12,9 +12,6 @@ export interface PathShape extends DateRange {
 /** The cross-axis offset of a path's start point, on the scale of `computeCrossOffsets`. */
 const START_OFFSET = -0.6;
 
-/** The part of a diagonal layout's width and height that cross-axis offsets can use. */
-const DIAGONAL_SPREAD = 0.17;
-
 export interface PathNode {
   date: CalendarDate;
   crossOffset: number;
@@ -41,20 +38,14 @@ export function computeHorizontalLayout(shape: PathShape, size: Size): Point[] {
   }));
 }
 
-/** Lays out `getPathNodes(shape)` in even steps from the bottom left of `size` to its top right. */
-export function computeDiagonalLayout(shape: PathShape, size: Size): Point[] {
-  const nodes = getPathNodes(shape);
-  const stepCount = Math.max(1, nodes.length - 1);
-  // A long path meanders instead of zigzagging, which keeps neighboring markers apart.
-  const meanderWeight = Math.min(0.85, stepCount / 20);
-  const meanderCount = Math.ceil(stepCount / 5) + 1;
-  const spread = DIAGONAL_SPREAD * (1 + meanderWeight);
-
-  return nodes.map(({ crossOffset }, index) => {
-    const progress = index / stepCount;
-    const meander = Math.sin(progress * Math.PI * Math.min(meanderCount, 7));
-    const offset = meanderWeight * meander + (1 - meanderWeight) * crossOffset;
-    const shift = offset * Math.min(spread, progress, 1 - progress);
-    return { x: (progress - shift) * size.width, y: (1 - progress - shift) * size.height };
+/** Lays out `getPathNodes(shape)` downward at `nodeYs`, with x from `minX` to `maxX`. */
+export function computeVerticalLayout(
+  shape: PathShape,
+  nodeYs: readonly number[],
+  { minX, maxX }: { minX: number; maxX: number },
+): Point[] {
+  return getPathNodes(shape).flatMap(({ crossOffset }, index) => {
+    const y = nodeYs[index];
+    return y === undefined ? [] : { x: minX + ((1 + crossOffset) / 2) * (maxX - minX), y };
   });
 }

@@ -1,0 +1,98 @@
+import { getCheckpointState, toLocalDate, type Checkpoint, type GoalColor } from '@starwend/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount, formatNumber } from '../../lib/formatters';
+import { useDeviceCalendar } from '../../providers/CalendarProvider';
+import { colors, goalColors, sizes, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { PressableScale } from '../ui/PressableScale';
+
+export interface CheckpointRowProps {
+  checkpoint: Checkpoint;
+  color: GoalColor;
+  /** True for the first pending checkpoint. */
+  isNext: boolean;
+  entryCount: number;
+  laneWidth: number;
+  onPress: (checkpointId: string) => void;
+}
+
+const MIN_ROW_HEIGHT = 72;
+
+function useRowText({ checkpoint, color, isNext }: CheckpointRowProps) {
+  const { today, timeZone, formatters } = useDeviceCalendar();
+  const { dueDate, completedAt } = checkpoint;
+  const labelPrefix = `${checkpoint.title}, due ${formatters.formatLongDate(dueDate)}`;
+  const shortDate = formatters.formatShortDate(dueDate);
+  const relativeDate = `${shortDate} · ${formatters.formatRelativeDate(dueDate)}`;
+
+  if (completedAt !== null) {
+    const date = formatters.formatShortDate(toLocalDate(completedAt, timeZone));
+    return {
+      label: `${labelPrefix}, lit ${date}`,
+      caption: `Lit ${date}`,
+      captionColor: goalColors[color],
+    };
+  }
+  if (getCheckpointState(checkpoint, today) === 'overdue') {
+    return {
+      label: `${labelPrefix}, overdue`,
+      caption: relativeDate,
+      captionColor: colors.overdue,
+    };
+  }
+  return {
+    label: `${labelPrefix}, not lit`,
+    caption: isNext || dueDate === today ? relativeDate : shortDate,
+    captionColor: colors.textMuted,
+  };
+}
+
+/** One button that covers a checkpoint's text and its marker on the canvas behind it. */
+export const CheckpointRow = memo(function CheckpointRow(props: CheckpointRowProps) {
+  const { checkpoint, isNext, entryCount, laneWidth, onPress } = props;
+  const { label, caption, captionColor } = useRowText(props);
+
+  return (
+    <PressableScale
+      label={entryCount > 0 ? `${label}, ${formatCount(entryCount, 'entry', 'entries')}` : label}
+      onPress={() => onPress(checkpoint.id)}
+      style={[styles.row, { paddingLeft: laneWidth }]}
+    >
+      <View style={styles.text}>
+        <AppText variant="heading">{checkpoint.title}</AppText>
+        <View style={styles.captionRow}>
+          <AppText variant="small" color={captionColor}>
+            {caption}
+          </AppText>
+          {entryCount > 0 && (
+            <View style={styles.entryMark}>
+              <NotebookPen size={sizes.iconSmall} color={colors.textMuted} />
+              <AppText variant="small" color={colors.textMuted}>
+                {formatNumber(entryCount)}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+      {isNext && <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />}
+    </PressableScale>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_ROW_HEIGHT,
+    paddingRight: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  captionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  entryMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

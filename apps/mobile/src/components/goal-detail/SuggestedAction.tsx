@@ -1,0 +1,68 @@
+import type { Goal, ProgressStatus } from '@starwend/core';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RescheduleSheet } from './RescheduleSheet';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useGoalArchive } from '../../hooks/useGoalArchive';
+import { navigateToGoalSummary } from '../../lib/goal-navigation';
+import { radii, shadows, sizes, spacing } from '../../theme';
+import { Button } from '../ui/Button';
+
+export interface SuggestedActionProps {
+  goal: Goal;
+  status: ProgressStatus;
+}
+
+function hasSuggestedAction(status: ProgressStatus) {
+  return status === 'overdue' || status === 'completed' || status === 'archived';
+}
+
+/** Returns the height that a toast must leave free for the button. */
+export function getSuggestedActionClearance(status: ProgressStatus): number {
+  return hasSuggestedAction(status) ? sizes.button + spacing.md : 0;
+}
+
+/** A floating button with the next step for a goal that is overdue, completed or archived. */
+export function SuggestedAction({ goal, status }: SuggestedActionProps) {
+  const bottomInset = useBottomInset();
+  const { restoreFromArchive } = useGoalArchive(goal.id);
+  const [isRescheduling, setIsRescheduling] = useState(false);
+
+  const actions = {
+    overdue: { label: 'Pick up from today', icon: Sunrise, onPress: () => setIsRescheduling(true) },
+    completed: {
+      label: 'View constellation',
+      icon: Sparkles,
+      onPress: () => navigateToGoalSummary(goal.id),
+    },
+    archived: { label: 'Restore goal', icon: ArchiveRestore, onPress: restoreFromArchive },
+  };
+
+  return (
+    <>
+      {hasSuggestedAction(status) && (
+        <Button
+          {...actions[status]}
+          variant="secondary"
+          style={[styles.button, { bottom: bottomInset }]}
+        />
+      )}
+      {isRescheduling && <RescheduleSheet goal={goal} onClose={() => setIsRescheduling(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    boxShadow: shadows.raised,
+  },
+});
