@@ -1,0 +1,19 @@
+import { BackupCard } from '../../src/components/backup/BackupCard';
+import { BackupStatus } from '../../src/components/backup/BackupStatus';
+import { RestoreCard } from '../../src/components/backup/RestoreCard';
+import { Screen } from '../../src/components/ui/Screen';
+import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { ScreenScrollView } from '../../src/components/ui/ScreenScrollView';
+
+export default function BackupScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Back up and restore" />
+      <ScreenScrollView>
+        <BackupStatus />
+        <BackupCard />
+        <RestoreCard />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import { StyleSheet, View } from 'react-native';
+
+import { backupFailureMessages } from './failure-messages';
+import { FailureSheet } from './FailureSheet';
+import { ProgressDialog } from './ProgressDialog';
+import { StoredCounts } from './StoredCounts';
+import { useCreateBackup } from '../../hooks/useBackup';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { ListGroup } from '../ui/ListGroup';
+
+export function BackupCard() {
+  const task = useCreateBackup();
+
+  return (
+    <>
+      <ListGroup footnote="You get one zip file, with a journal you can read without the app. It has no password, so keep it somewhere private and off this phone.">
+        <View style={styles.content}>
+          <StoredCounts />
+          <Button
+            label="Back up now"
+            icon={FolderDown}
+            isBusy={task.isRunning}
+            onPress={task.start}
+          />
+        </View>
+      </ListGroup>
+      <ProgressDialog title="Backing up" task={task} />
+      <FailureSheet task={task} messages={backupFailureMessages} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg },
+});

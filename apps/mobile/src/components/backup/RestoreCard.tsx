@@ -1,0 +1,45 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { StyleSheet } from 'react-native';
+
+import { restoreFailureMessages } from './failure-messages';
+import { FailureSheet } from './FailureSheet';
+import { ProgressDialog } from './ProgressDialog';
+import { RestoreConfirmation } from './RestoreConfirmation';
+import { useOpenBackup } from '../../hooks/useBackup';
+import { colors, spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { RowContent } from '../ui/RowContent';
+
+export function RestoreCard() {
+  const { task, backup, closeBackup } = useOpenBackup();
+
+  return (
+    <Card style={styles.card}>
+      <RowContent
+        icon={ArchiveRestore}
+        iconColor={colors.info}
+        title="Restore from a backup"
+        titleVariant="heading"
+        subtitle="You'll see what it holds before anything changes."
+      />
+      <Button
+        label="Choose a backup"
+        variant="secondary"
+        icon={FolderOpen}
+        isBusy={task.isRunning}
+        onPress={task.start}
+        style={styles.button}
+      />
+      <ProgressDialog title="Checking the backup" task={task} />
+      <FailureSheet task={task} messages={restoreFailureMessages} retryLabel="Choose a file" />
+      {backup && <RestoreConfirmation backup={backup} onClose={closeBackup} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+  button: { margin: spacing.lg, marginTop: spacing.sm },
+});

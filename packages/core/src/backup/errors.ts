@@ -1,0 +1,60 @@
+import type { FileStore } from '../device';
+
+export type BackupErrorReason =
+  | 'cancelled'
+  | 'damagedZip'
+  | 'insufficientSpace'
+  | 'invalidData'
+  | 'newerVersion'
+  | 'notBackup'
+  | 'tooLarge'
+  | 'unsupportedZip';
+
+const LOW_SPACE_BYTE_COUNT = 50_000_000;
+
+/** A failure that has its own message for the user. */
+export class BackupError extends Error {
+  override readonly name = 'BackupError';
+  readonly reason: BackupErrorReason;
+
+  constructor(reason: BackupErrorReason, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.reason = reason;
+  }
+}
+
+export function assertByteCountWithin(name: string, byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
+    throw new BackupError(
+      'tooLarge',
+      `byteCount of ${name} (${byteCount}) is above the limit (${maxByteCount})`,
+    );
+  }
+}
+
+export async function assertFreeSpace(
+  fileStore: FileStore,
+  requiredByteCount: number,
+): Promise<void> {
+  const freeByteCount = await fileStore.getFreeByteCount();
+  if (freeByteCount < requiredByteCount) {
+    throw new BackupError(
+      'insufficientSpace',
+      `freeByteCount (${freeByteCount}) is below requiredByteCount (${requiredByteCount})`,
+    );
+  }
+}
+
+/**
+ * Returns the error to report for a failed write. The platforms share no error code for a full
+ * disk, so call it before deleting the partial files, while the free space still shows the cause.
+ */
+export async function explainWriteFailure(fileStore: FileStore, error: unknown): Promise<unknown> {
+  if (error instanceof BackupError) return error;
+
+  const freeByteCount = await fileStore.getFreeByteCount();
+  if (freeByteCount >= LOW_SPACE_BYTE_COUNT) return error;
+  return new BackupError('insufficientSpace', `A write failed at freeByteCount ${freeByteCount}`, {
+    cause: error,
+  });
+}

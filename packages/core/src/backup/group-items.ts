@@ -1,0 +1,13 @@
+/** `Map.groupBy`, which Hermes may lack. Each group keeps the order of `items`. */
+export function groupItems<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
