@@ -11,6 +11,7 @@ import { usePreviewState } from './preview-state';
 import { createSampleData } from './sample-data/sample-data';
 import { drawSamplePhoto } from './sample-data/sample-photo';
 import { installReturnKeyHandler } from './stand-ins/return-key';
+import { applyTouchActionDuringTouches } from './touch-scrolling';
 import { openSqlConnection } from '../src/device/sql-connection';
 
 declare global {
@@ -43,6 +44,7 @@ export async function renderPreviewApp(): Promise<void> {
   await loadPendingData(services);
   window.starwendPreview = { state: usePreviewState, services };
   installReturnKeyHandler();
+  applyTouchActionDuringTouches();
 
   registerRootComponent(function PreviewRoot() {
     return <App deviceServices={services} />;

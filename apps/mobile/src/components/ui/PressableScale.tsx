@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -27,6 +33,7 @@ export function PressableScale({
   role = 'button',
   disabled,
   style,
+  onLongPress,
   ...pressableProps
 }: PressableScaleProps) {
   const pressProgress = useSharedValue(0);
@@ -37,13 +44,23 @@ export function PressableScale({
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, motion.pressScale]) }],
   }));
 
+  function endPressFeedback() {
+    pressProgress.set(withSpring(0, motion.spring));
+  }
+
+  function handleLongPress(event: GestureResponderEvent) {
+    endPressFeedback();
+    onLongPress?.(event);
+  }
+
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPressIn={() => pressProgress.set(withSpring(1, motion.spring))}
-      onPressOut={() => pressProgress.set(withSpring(0, motion.spring))}
+      onPressOut={endPressFeedback}
+      onLongPress={onLongPress && handleLongPress}
       style={[style, pressStyle]}
       {...pressableProps}
     />
