@@ -1,42 +1,35 @@
+import { useSharedValue } from 'react-native-reanimated';
+
 import { AnimatedBackground } from '../src/components/background/AnimatedBackground';
-import { FirstGoalPrompt } from '../src/components/goals/FirstGoalPrompt';
-import { GoalCard } from '../src/components/goals/GoalCard';
-import { NewGoalButton } from '../src/components/goals/NewGoalButton';
+import { GoalOverview } from '../src/components/goals/GoalOverview';
+import { NewGoalPrompt } from '../src/components/goals/NewGoalPrompt';
 import { TimelineHeader } from '../src/components/timeline/TimelineHeader';
 import { ErrorState } from '../src/components/ui/ErrorState';
 import { Screen } from '../src/components/ui/Screen';
-import { ScreenScrollView } from '../src/components/ui/ScreenScrollView';
 import { Skeleton } from '../src/components/ui/Skeleton';
 import { useGoals } from '../src/hooks/useGoals';
-import { sizes } from '../src/theme';
+import { useValueWhileFocused } from '../src/hooks/useValueWhileFocused';
+import { sizes, spacing } from '../src/theme';
 
 const SKELETON_BLOCKS = [{ height: 240 }, { height: 44 }, { height: 82 }, { height: 82 }];
 
 export default function TimelineScreen() {
-  const { data: goals, status, refetch } = useGoals();
-  const hasGoals = goals !== undefined && goals.length > 0;
+  const { data, isError, refetch } = useGoals();
+  const goals = useValueWhileFocused(data);
+  const scrollX = useSharedValue(0);
 
   return (
     <Screen
-      background={<AnimatedBackground />}
-      toastClearance={hasGoals ? sizes.floatingButton : 0}
+      background={<AnimatedBackground scrollX={scrollX} />}
+      toastClearance={goals?.length ? sizes.floatingButton + spacing.sm : 0}
     >
       <TimelineHeader />
-      {status === 'pending' && <Skeleton blocks={SKELETON_BLOCKS} />}
-      {status === 'error' && (
+      {!goals && !isError && <Skeleton blocks={SKELETON_BLOCKS} />}
+      {!goals && isError && (
         <ErrorState title="Couldn't load your goals" onRetry={() => void refetch()} />
       )}
-      {status === 'success' && !hasGoals && <FirstGoalPrompt />}
-      {status === 'success' && hasGoals && (
-        <>
-          <ScreenScrollView>
-            {goals.slice(0, 10).map((goal) => (
-              <GoalCard key={goal.id} goal={goal} />
-            ))}
-          </ScreenScrollView>
-          <NewGoalButton />
-        </>
-      )}
+      {goals?.length === 0 && <NewGoalPrompt variant="noGoals" />}
+      {goals && goals.length > 0 && <GoalOverview goals={goals} scrollX={scrollX} />}
     </Screen>
   );
 }

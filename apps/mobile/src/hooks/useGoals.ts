@@ -1,4 +1,11 @@
-import { listGoals, type Goal, type Services } from '@starwend/core';
+import {
+  applyGoalMove,
+  listGoals,
+  reorderGoals,
+  type Goal,
+  type GoalMove,
+  type Services,
+} from '@starwend/core';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { journalKeys } from './useJournal';
@@ -60,5 +67,23 @@ export function useGoalMutation<Input>(
       // Journal rows carry goal and checkpoint titles.
       void queryClient.invalidateQueries({ queryKey: journalKeys.all });
     },
+  });
+}
+
+/** Shows the new order at once, and reads the stored order again if the write fails. */
+export function useReorderGoals() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (move: GoalMove) => reorderGoals(services, move),
+    onMutate(move) {
+      queryClient.setQueryData<Goal[]>(
+        goalKeys.all,
+        (goals) => goals && applyGoalMove(goals, move),
+      );
+    },
+    onError: () => queryClient.invalidateQueries({ queryKey: goalKeys.all }),
+    meta: { errorMessage: "Couldn't save the new order. Please try again." },
   });
 }

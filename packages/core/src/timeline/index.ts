@@ -1,1 +1,5 @@
-export {};
+export * from './axis-ticks';
+export * from './band-layout';
+export * from './goal-order';
+export * from './goal-selection';
+export * from './time-scale';

@@ -7,6 +7,7 @@ import { ParticleLayers, type ParallaxOffsets } from './ParticleLayers';
 import { PulsingParticle } from './PulsingParticle';
 import { useCanAnimate } from '../../hooks/useAppState';
 import { useElapsedTime } from '../../hooks/useElapsedTime';
+import { useIsMotionReduced } from '../../providers/MotionProvider';
 import { colors } from '../../theme';
 
 export interface AnimatedBackgroundProps extends ParallaxOffsets {
@@ -16,19 +17,19 @@ export interface AnimatedBackgroundProps extends ParallaxOffsets {
 
 export const AnimatedBackground = memo(function AnimatedBackground({
   variant = 'full',
-  scrollX,
-  scrollY,
+  ...offsets
 }: AnimatedBackgroundProps) {
   const { width, height } = useWindowDimensions();
   const isAnimating = useCanAnimate() && variant === 'full';
   const elapsedMs = useElapsedTime(isAnimating);
+  const parallaxOffsets = useIsMotionReduced() ? {} : offsets;
   const layerProps = { width, height, elapsedMs };
 
   return (
     <View aria-hidden style={styles.background}>
       <LinearGradient colors={colors.backgroundGradient} style={StyleSheet.absoluteFill} />
       <GradientLayer {...layerProps} strength={variant === 'full' ? 1 : 0.5} />
-      <ParticleLayers width={width} height={height} scrollX={scrollX} scrollY={scrollY} />
+      <ParticleLayers width={width} height={height} {...parallaxOffsets} />
       {isAnimating && <PulsingParticle {...layerProps} periodMs={4300} />}
       {isAnimating && <PulsingParticle {...layerProps} periodMs={6700} />}
     </View>

@@ -9,20 +9,47 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 
-const ILLUSTRATION_STATES: CheckpointState[] = ['done', 'pending', 'pending', 'pending', 'pending'];
+export interface NewGoalPromptProps {
+  /** Why there is no active goal. */
+  variant: keyof typeof variants;
+}
+
 const ILLUSTRATION_SHAPE: PathShape = {
   id: 'illustration',
   startDate: '2000-01-01',
   targetDate: '2000-01-06',
-  checkpoints: ILLUSTRATION_STATES.map((_, index) => ({ dueDate: addDays('2000-01-02', index) })),
+  checkpoints: [1, 2, 3, 4, 5].map((dayCount) => ({ dueDate: addDays('2000-01-01', dayCount) })),
 };
 
-export function FirstGoalPrompt() {
+const variants = {
+  noGoals: {
+    title: 'Plant your first goal',
+    message: 'Turn a “someday” into dated steps. Each one you finish lights a star.',
+    doneCount: 1,
+  },
+  allCompleted: {
+    title: 'Every star is lit',
+    message: 'You finished what you set out to do. Where would you like to go next?',
+    doneCount: ILLUSTRATION_SHAPE.checkpoints.length,
+  },
+  allArchived: {
+    title: 'A clear sky',
+    message: 'Start something new, or bring a goal back from Archived.',
+    doneCount: 0,
+  },
+};
+
+export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
+  const { title, message, doneCount } = variants[variant];
+  const states = ILLUSTRATION_SHAPE.checkpoints.map((_, index): CheckpointState =>
+    index < doneCount ? 'done' : 'pending',
+  );
+
   return (
     <ScreenScrollView>
       <CheckpointPathPreview
         shape={ILLUSTRATION_SHAPE}
-        states={ILLUSTRATION_STATES}
+        states={states}
         color="gold"
         layout="diagonal"
         maxScale={1.25}
@@ -30,10 +57,10 @@ export function FirstGoalPrompt() {
       />
       <View style={styles.section}>
         <AppText role="heading" variant="display" align="center">
-          Plant your first goal
+          {title}
         </AppText>
         <AppText color={colors.textMuted} align="center">
-          Turn a “someday” into dated steps. Each one you finish lights a star.
+          {message}
         </AppText>
       </View>
       <View style={[styles.section, styles.actions]}>

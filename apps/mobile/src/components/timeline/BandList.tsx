@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+
+import { BandRow, type BandRowProps } from './BandRow';
+import type { Band } from './useBands';
+import { useIsMotionReduced } from '../../providers/MotionProvider';
+
+/** The y of each row in and near the viewport, by its index. */
+export type RowOffsets = Map<number, number>;
+
+export interface BandListProps extends Omit<BandRowProps, 'band'> {
+  bands: Band[];
+  scrollY: SharedValue<number>;
+  scrollGesture: NativeGesture;
+  onRowsLayout: (offsets: RowOffsets) => void;
+}
+
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Band>);
+
+// The list lays out again before it has scrolled by twice `DRAW_DISTANCE`, which the margin covers.
+const DRAW_DISTANCE = 70;
+const MARGIN_ROW_COUNT = 2;
+
+export const BandList = memo(function BandList({
+  bands,
+  scrollY,
+  scrollGesture,
+  onRowsLayout,
+  ...rowProps
+}: BandListProps) {
+  const listRef = useRef<FlashListRef<Band>>(null);
+  const isLoaded = useRef(false);
+  const isMotionReduced = useIsMotionReduced();
+  const focusedIndex = bands.findIndex(({ isFocused }) => isFocused);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollY.set(contentOffset.y),
+  );
+
+  function scrollToFocusedBand(animated: boolean) {
+    void listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5, animated });
+  }
+
+  function handleLoad() {
+    isLoaded.current = true;
+    if (focusedIndex > 0) scrollToFocusedBand(false);
+  }
+
+  const handleFocusChange = useEffectEvent(() => {
+    if (isLoaded.current) scrollToFocusedBand(!isMotionReduced);
+  });
+  useEffect(() => handleFocusChange(), [focusedIndex]);
+
+  // The list estimates the height of rows that it has not measured, so only it knows their offsets.
+  function reportRowOffsets() {
+    const list = listRef.current;
+    if (!list) return;
+
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    const offsets: RowOffsets = new Map();
+    for (
+      let index = startIndex - MARGIN_ROW_COUNT;
+      index <= endIndex + MARGIN_ROW_COUNT;
+      index += 1
+    ) {
+      const layout = list.getLayout(index);
+      if (layout) offsets.set(index, layout.y);
+    }
+    onRowsLayout(offsets);
+  }
+
+  const renderScrollView = useCallback(
+    (props: ScrollViewProps) => (
+      <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+        <ScrollView {...props} />
+      </GestureDetector>
+    ),
+    [scrollGesture],
+  );
+
+  return (
+    <AnimatedFlashList
+      ref={listRef}
+      data={bands}
+      keyExtractor={({ goal }) => goal.id}
+      getItemType={({ isFocused }) => (isFocused ? 'focused' : 'regular')}
+      renderItem={({ item }) => <BandRow band={item} {...rowProps} />}
+      renderScrollComponent={renderScrollView}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={{ disabled: true }}
+      alwaysBounceVertical={false}
+      // Android's overscroll stretches the rows, which would move them off the canvas.
+      overScrollMode="never"
+      indicatorStyle="white"
+      scrollEventThrottle={1}
+      onScroll={handleScroll}
+      onLoad={handleLoad}
+      onCommitLayoutEffect={reportRowOffsets}
+    />
+  );
+});
