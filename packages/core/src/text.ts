@@ -20,11 +20,29 @@ export function createTextSchema(maxLength: number) {
     );
 }
 
+/** Characters that Unicode does not decompose, and the quotes that iOS substitutes while typing. */
+const SEARCH_EQUIVALENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const SEARCH_EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g');
+
 /** Folds case, accents and character width. SQLite itself folds case only for ASCII. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(SEARCH_EQUIVALENT_PATTERN, (character) => SEARCH_EQUIVALENTS[character] ?? character);
 }

@@ -8,11 +8,14 @@ export async function encodeJpeg(canvas: OffscreenCanvas): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
+let pickedUrls: string[] = [];
+
 export const browserPhotoPicker: PhotoPicker = {
   getPermissionStatus: async () => usePreviewState.getState().photoPermission,
   async pickPhotos(maxCount) {
     const files = await pickFiles({ accept: 'image/*', multiple: maxCount > 1 });
-    return files.map((file) => URL.createObjectURL(file));
+    pickedUrls = files.map((file) => URL.createObjectURL(file));
+    return pickedUrls;
   },
   async encodePhoto(uri, maxSidePixels) {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
@@ -23,5 +26,8 @@ export const browserPhotoPicker: PhotoPicker = {
     );
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
     return encodeJpeg(canvas);
+  },
+  async deleteTemporaryFiles() {
+    for (const url of pickedUrls) URL.revokeObjectURL(url);
   },
 };

@@ -42,7 +42,11 @@ export function runWithPhotoCleanup<Result>(
   });
 }
 
-/** Deletes the files that no row or draft references. If the database read fails, deletes none. */
-export function cleanUpPhotoFiles(services: PhotoCleanupServices): Promise<void> {
-  return runWithPhotoCleanup(services, () => Promise.resolve());
+/** Deletes what an interrupted write left behind. If the database read fails, every photo stays. */
+export function cleanUpPhotoFiles(
+  services: PhotoCleanupServices & Pick<Services, 'photoPicker'>,
+): Promise<void> {
+  return runWithPhotoCleanup(services, () =>
+    services.photoPicker.deleteTemporaryFiles().catch(() => undefined),
+  );
 }

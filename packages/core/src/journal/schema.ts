@@ -45,8 +45,23 @@ export const entryContentSchema = z
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
 export type PhotoStamp = z.infer<typeof photoStampSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
+export type EntryWithPhotos = JournalEntry & EntryContent;
+
+/** Identifies what an editor edits. `entryId` is `null` for a new entry. */
+export interface EntryTarget {
+  checkpointId: string;
+  entryId: string | null;
+}
 
 /** Returns the message for content that cannot be saved, or `undefined` for valid content. */
 export function getEntryContentError(content: EntryContent): string | undefined {
   return entryContentSchema.safeParse(content).error?.issues[0]?.message;
+}
+
+export function isSameEntryContent(left: EntryContent, right: EntryContent): boolean {
+  return left.text === right.text && left.photoPaths.join() === right.photoPaths.join();
+}
+
+export function isPhotoPath(path: string): boolean {
+  return photoPathSchema.safeParse(path).success;
 }

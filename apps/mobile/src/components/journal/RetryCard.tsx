@@ -1,0 +1,27 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors } from '../../theme';
+import { ActionCard } from '../ui/ActionCard';
+
+export interface RetryCardProps {
+  title: string;
+  onRetry: () => void;
+}
+
+/** The error state of a read whose surroundings are still usable. */
+export function RetryCard({ title, onRetry }: RetryCardProps) {
+  useAnnouncement(title);
+
+  return (
+    <ActionCard
+      title={title}
+      subtitle="Tap to try again"
+      icon={CircleAlert}
+      iconColor={colors.overdue}
+      trailingIcon={RotateCw}
+      onPress={onRetry}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { colors } from '../../../theme';
+import { ActionCard } from '../../ui/ActionCard';
+import { Card } from '../../ui/Card';
+import { RowContent } from '../../ui/RowContent';
+
+export interface EmptyJournalCardProps {
+  /** Omitted for a read-only journal. */
+  onAddEntry?: () => void;
+}
+
+export function EmptyJournalCard({ onAddEntry }: EmptyJournalCardProps) {
+  if (!onAddEntry) {
+    return (
+      <Card>
+        <RowContent
+          title="No entries here"
+          subtitle="Restore this goal to add one"
+          icon={NotebookPen}
+          iconColor={colors.textMuted}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <ActionCard
+      title="Add a note or photos"
+      subtitle="Only you can see them"
+      icon={NotebookPen}
+      trailingIcon={Plus}
+      onPress={onAddEntry}
+    />
+  );
+}

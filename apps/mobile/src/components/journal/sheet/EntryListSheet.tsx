@@ -1,0 +1,85 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import type { EntryWithPhotos } from '@starwend/core';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { collapseTransition, CollapsibleEntryCard } from './CollapsibleEntryCard';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { spacing } from '../../../theme';
+import { SheetFrame } from '../../ui/SheetFrame';
+import { EntryMenu } from '../EntryMenu';
+
+export interface EntryListSheetProps {
+  label: string;
+  entries: EntryWithPhotos[];
+  isReadOnly: boolean;
+  header: ReactNode;
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+const WINDOW_HEIGHT_FRACTION = 0.72;
+const MIN_HEIGHT = 560;
+
+/** The key stops a recycled cell from sliding across the list to its next position. */
+function EntryCell({ index, style, ...viewProps }: ViewProps & { index: number }) {
+  return (
+    <Animated.View
+      key={index}
+      {...viewProps}
+      layout={collapseTransition}
+      style={[style, styles.cell]}
+    />
+  );
+}
+
+export function EntryListSheet({
+  entries,
+  isReadOnly,
+  header,
+  footer,
+  ...frameProps
+}: EntryListSheetProps) {
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const bottomInset = useBottomInset();
+  const [menuEntry, setMenuEntry] = useState<EntryWithPhotos | null>(null);
+  const height = Math.max(windowHeight * WINDOW_HEIGHT_FRACTION, MIN_HEIGHT * fontScale);
+
+  return (
+    <>
+      <SheetFrame {...frameProps} snapPoints={[height]}>
+        <FlashList
+          data={entries}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <CollapsibleEntryCard entry={item} onOpenMenu={isReadOnly ? undefined : setMenuEntry} />
+          )}
+          renderScrollComponent={renderScrollComponent}
+          CellRendererComponent={EntryCell}
+          ListHeaderComponent={<View style={styles.header}>{header}</View>}
+          // A new entry goes first, and must come into view instead of above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: footer ? 0 : bottomInset }}
+        />
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        ) : null}
+      </SheetFrame>
+      <EntryMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  cell: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});
