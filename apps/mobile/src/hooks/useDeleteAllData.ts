@@ -1,6 +1,7 @@
 import { deleteAllData } from '@starwend/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { reloadStoredData } from './useStoredData';
 import { useServices } from '../providers/services';
 
 export function useDeleteAllData() {
@@ -12,8 +13,7 @@ export function useDeleteAllData() {
     // A failed run may have deleted some of the data, so the caches are reset either way.
     onSettled() {
       queryClient.getMutationCache().clear();
-      queryClient.removeQueries({ type: 'inactive' });
-      return queryClient.invalidateQueries();
+      return reloadStoredData(queryClient);
     },
     meta: { errorMessage: "Couldn't erase everything. Please try again." },
   });

@@ -35,7 +35,7 @@ function NewGoalCard() {
   return (
     <ActionCard
       title="Plant a goal"
-      subtitle="Each active goal gets its own switch here."
+      subtitle="Its switch will appear here."
       icon={Plus}
       onPress={() => router.navigate('/goals/new')}
     />

@@ -1,8 +1,10 @@
 import { toLocalDate } from '@starwend/core';
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 
-import { DeleteAllDataRow } from './DeleteAllDataRow';
+import { DeleteAllDataDialog } from './DeleteAllDataDialog';
 import { useSettings } from '../../hooks/useSettings';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
 import { goalColors } from '../../theme';
@@ -12,19 +14,31 @@ import { ListRow } from '../ui/ListRow';
 export function DataSettings() {
   const { lastBackupAt } = useSettings();
   const { formatters, timeZone } = useDeviceCalendar();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <ListGroup title="Your data">
-      <ListRow
-        title="Back up and restore"
-        icon={ArchiveRestore}
-        iconColor={goalColors.teal}
-        value={
-          lastBackupAt ? formatters.formatShortDate(toLocalDate(lastBackupAt, timeZone)) : undefined
-        }
-        onPress={() => router.navigate('/settings/backup')}
-      />
-      <DeleteAllDataRow />
-    </ListGroup>
+    <>
+      <ListGroup title="Your data">
+        <ListRow
+          title="Back up and restore"
+          icon={ArchiveRestore}
+          iconColor={goalColors.teal}
+          value={
+            lastBackupAt
+              ? formatters.formatShortDate(toLocalDate(lastBackupAt, timeZone))
+              : undefined
+          }
+          onPress={() => router.navigate('/settings/backup')}
+        />
+        <ListRow
+          title="Erase all data"
+          icon={Trash2}
+          trailingIcon={null}
+          isDestructive
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListGroup>
+      {isConfirming && <DeleteAllDataDialog onClose={() => setIsConfirming(false)} />}
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function ReminderSettings() {
         isOn={dailyReminderOn}
         onChange={(isOn) => updateSettings.mutate({ dailyReminderOn: isOn })}
       />
-      <ReminderTimeRow setting="dailyTime" />
+      {!isDenied && <ReminderTimeRow setting="dailyTime" />}
       {isDenied ? (
         <NotificationsOffRow title="Checkpoint reminders" />
       ) : (
