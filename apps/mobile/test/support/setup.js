@@ -14,3 +14,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// Metro takes the sheet's source. Its CommonJS build has worklets that capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+// The test renderer has no native view handles, and Reanimated warns whenever motion is reduced.
+const EXPECTED_WARNINGS = /scrollable node handle|Reduced motion setting is overwritten/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!EXPECTED_WARNINGS.test(message)) printWarning(message, ...details);
+};
