@@ -6,6 +6,12 @@ export interface ListItem {
 
 export const DATE_PATTERN = /\d{4}-\d{2}-\d{2}/;
 
+const QUOTED_TEXT = '"(?:[^"]|"")*"';
+/** A quoted spreadsheet cell touches a delimiter, unlike the quotation in `"Emma", then rest`. */
+const QUOTED_CELL = new RegExp(
+  `^${QUOTED_TEXT}(?=\\t|[,;](?! \\D))|(?<=[\\t,;])${QUOTED_TEXT}(?=[\\t,;]|$)`,
+  'gm',
+);
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 
 /** A hyphen or a plus before a digit is a sign, as in "-5 kg". U+F0B7 is Microsoft Word's bullet. */
@@ -27,13 +33,18 @@ const TRAILING_DATE = new RegExp(
   `(?<!${SEPARATOR})(?:${SEPARATOR}*(?:${ENCLOSED_DATE})|${SEPARATOR}+${DATE})\\.?$`,
 );
 const EMPTY_OUTER_CELLS = /^[\s,;|]+|(?<![\s,;|])[\s,;|]+$/g;
-/** Matches blank lines, empty spreadsheet rows and Markdown rules. */
-const EMPTY_LINE = new RegExp(`^${SEPARATOR}*$`);
+/** Matches blank lines, empty spreadsheet rows, and Markdown rules and code fences. */
+const EMPTY_LINE = new RegExp(`^(?:${SEPARATOR}*|\`{3}\\w*)$`);
+
+/** A line break inside a cell does not end its row. */
+function unquoteCell(cell: string): string {
+  return cell.slice(1, -1).replace(/""/g, '"').replace(/\s+/g, ' ');
+}
 
 function stripFormatting(line: string): string {
   return line
     .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/[^\S\t]/g, ' ')
+    .replace(/(?!\t)[\s\p{Cc}]/gu, ' ')
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/\*\*([^*]+)\*\*/g, '$1')
     .replace(EMPTY_OUTER_CELLS, '')
@@ -58,6 +69,7 @@ function parseLine(line: string): ListItem {
  */
 export function parseCheckpointList(text: string): ListItem[] {
   return text
+    .replace(QUOTED_CELL, unquoteCell)
     .split(LINE_BREAK)
     .map(stripFormatting)
     .filter((line) => !EMPTY_LINE.test(line))

@@ -1,5 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 
+import { navigateBack } from '../../lib/navigation';
+import { Button } from '../ui/Button';
 import { MessageState } from '../ui/MessageState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -12,7 +14,9 @@ export function ArchivedGoalScreen() {
         icon={Archive}
         title="This goal is archived"
         message="Restore it from its menu to make changes."
-      />
+      >
+        <Button label="Go back" variant="secondary" onPress={navigateBack} />
+      </MessageState>
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function CheckpointListSection() {
       <DraftPathPreview />
       {isListUntouched && (
         <AppText variant="small" color={colors.textMuted} align="center">
-          Save now and these stars are placed for you. Generate them first to name each one.
+          A preview of your stars. Generate checkpoints to name them now, or leave that for later.
         </AppText>
       )}
       {checkpointIds.length > 0 && (

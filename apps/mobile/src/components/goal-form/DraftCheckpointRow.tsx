@@ -80,7 +80,7 @@ export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProp
       {isConfirmingRemoval && (
         <ConfirmDialog
           title="Remove this checkpoint?"
-          message={`Its ${formatCount(entryIds.length, 'journal entry', 'journal entries')} and any photos will be deleted when you save.`}
+          message={`It has ${formatCount(entryIds.length, 'journal entry', 'journal entries')}, which will be deleted with any photos when you save.`}
           confirmLabel="Remove"
           onConfirm={removeCheckpoint}
           onCancel={() => setIsConfirmingRemoval(false)}

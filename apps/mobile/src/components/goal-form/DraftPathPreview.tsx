@@ -33,11 +33,13 @@ export function DraftPathPreview() {
       states={states}
       layout="horizontal"
       maxScale={0.7}
-      style={styles.preview}
+      style={[styles.preview, states?.includes('done') && styles.withGlowInset]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 64, marginVertical: -spacing.sm },
+  preview: { height: 64, marginVertical: -spacing.sm, pointerEvents: 'none' },
+  // The drawing reserves room for the glow of done markers, which may overlap the neighbors.
+  withGlowInset: { height: 96, marginVertical: -spacing.xl, marginHorizontal: -spacing.lg },
 });

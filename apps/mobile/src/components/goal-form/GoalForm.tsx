@@ -1,6 +1,6 @@
 import type { DraftField } from '@starwend/core';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { CheckpointListSection } from './CheckpointListSection';
 import { DateRangeSection } from './DateRangeSection';
@@ -11,6 +11,7 @@ import { RhythmSection } from './RhythmSection';
 import { SaveControls } from './SaveControls';
 import { DraftStoreContext } from '../../hooks/useDraft';
 import { useInputSequence } from '../../hooks/useInputSequence';
+import { announceMessage } from '../../lib/announce';
 import { registerDraftStore, type DraftStore } from '../../lib/draft-store';
 import { spacing } from '../../theme';
 import {
@@ -39,6 +40,12 @@ export function GoalForm({ title, store, children }: GoalFormProps) {
   function showInvalidField(field: DraftField) {
     store.setState({ isSubmitted: true });
     scrollViewRef.current?.scrollToAnchor(field);
+    announceMessage('One of the fields needs a look first.');
+  }
+
+  function showGeneratedList() {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollToAnchor('rhythm');
   }
 
   return (
@@ -58,7 +65,7 @@ export function GoalForm({ title, store, children }: GoalFormProps) {
           </ScrollAnchor>
           <ScrollAnchor name="rhythm" style={styles.rhythm}>
             <RhythmSection />
-            <PlanButtons onInvalidField={showInvalidField} />
+            <PlanButtons onGenerated={showGeneratedList} onInvalidField={showInvalidField} />
           </ScrollAnchor>
           <CheckpointListSection />
           <OptionsSection />

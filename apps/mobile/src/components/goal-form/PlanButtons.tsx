@@ -1,7 +1,6 @@
 import { findInvalidGoalField, hasValidDates, type DraftField } from '@starwend/core';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { Keyboard } from 'react-native';
 
 import { useCheckpointReplacement } from './useCheckpointReplacement';
 import { useDraftStore } from '../../hooks/useDraft';
@@ -9,15 +8,13 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
 export interface PlanButtonsProps {
+  onGenerated: () => void;
   onInvalidField: (field: DraftField) => void;
 }
 
-export function PlanButtons({ onInvalidField }: PlanButtonsProps) {
+export function PlanButtons({ onGenerated, onInvalidField }: PlanButtonsProps) {
   const store = useDraftStore();
-  // The keyboard would cover the generated list.
-  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(() =>
-    Keyboard.dismiss(),
-  );
+  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(onGenerated);
 
   function generateCheckpoints() {
     if (hasValidDates(store.getState().draft)) replaceCheckpoints({ kind: 'generator' });

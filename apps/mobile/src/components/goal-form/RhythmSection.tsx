@@ -1,4 +1,10 @@
-import { countRhythmCheckpoints, hasValidDates, type Rhythm } from '@starwend/core';
+import {
+  countRhythmCheckpoints,
+  hasValidDates,
+  type CalendarDate,
+  type GoalDraft,
+  type Rhythm,
+} from '@starwend/core';
 import { StyleSheet, View } from 'react-native';
 
 import { IntervalStepper } from './IntervalStepper';
@@ -33,14 +39,20 @@ function getSegment({ rhythmUnit, rhythmInterval }: Rhythm): Segment {
   return rhythmInterval === 2 ? 'biweekly' : 'weekly';
 }
 
+function formatCountSummary(draft: GoalDraft, today: CalendarDate): string {
+  if (!hasValidDates(draft)) return '';
+  const count = countRhythmCheckpoints(draft, today);
+  const matchesList = draft.isListUntouched || count === draft.checkpoints.length;
+  return ` · ${formatCount(count, 'checkpoint')}${matchesList ? '' : ' if you generate them'}`;
+}
+
 export function RhythmSection() {
   const today = useToday();
   const rhythm = useDraft(({ rhythmUnit, rhythmInterval }) => ({ rhythmUnit, rhythmInterval }));
-  const checkpointCount = useDraft((draft) =>
-    hasValidDates(draft) ? countRhythmCheckpoints(draft, today) : undefined,
-  );
+  const countSummary = useDraft((draft) => formatCountSummary(draft, today));
+  // The limit only stops an untouched list from being saved. Otherwise Generate explains it.
   const limitError = useDraft((draft) =>
-    hasValidDates(draft) ? getRhythmLimitError(draft, today) : undefined,
+    draft.isListUntouched && hasValidDates(draft) ? getRhythmLimitError(draft, today) : undefined,
   );
   const updateDraft = useUpdateDraft();
   const nearestRhythm = limitError?.nearestRhythm;
@@ -62,12 +74,7 @@ export function RhythmSection() {
       <View style={styles.summaryRow}>
         <AppText style={styles.summary}>
           {formatRhythm(rhythm)}
-          {checkpointCount !== undefined && (
-            <AppText color={colors.textMuted}>
-              {' '}
-              · {formatCount(checkpointCount, 'checkpoint')}
-            </AppText>
-          )}
+          <AppText color={colors.textMuted}>{countSummary}</AppText>
         </AppText>
         <IntervalStepper
           interval={rhythm.rhythmInterval}

@@ -1,4 +1,4 @@
-/** A title input is multiline only so that it wraps, so a pasted line break becomes a space. */
+/** A title input is multiline only so that it wraps, so pasted control characters become spaces. */
 export function joinLines(text: string): string {
-  return text.replace(/[\r\n]+/g, ' ');
+  return text.replace(/\p{Cc}+/gu, ' ');
 }

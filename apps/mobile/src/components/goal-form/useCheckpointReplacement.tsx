@@ -13,6 +13,7 @@ import {
   type PlanItem,
   type Rhythm,
 } from '@starwend/core';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { formatRhythmOffer, getRhythmLimitError } from './rhythm-limit';
@@ -66,6 +67,7 @@ function describeLoss(draft: GoalDraft, { kind }: Replacement) {
 export function useCheckpointReplacement(onReplaced?: () => void) {
   const store = useDraftStore();
   const context = useDraftContext();
+  const navigation = useNavigation();
   const [dialog, setDialog] = useState<Omit<ConfirmDialogProps, 'onCancel'> | null>(null);
 
   function commitReplacement(replacement: Replacement) {
@@ -93,6 +95,8 @@ export function useCheckpointReplacement(onReplaced?: () => void) {
   }
 
   function replaceCheckpoints(replacement: Replacement) {
+    // The second tap of a double tap can reach a screen that `onReplaced` is already closing.
+    if (!navigation.isFocused()) return;
     const limitError = getRhythmLimitError(store.getState().draft, context.today);
 
     if (replacement.kind !== 'generator' || !limitError) {

@@ -1,10 +1,11 @@
 import { TemplateGallery } from './TemplateGallery';
-import { navigateBack } from '../../lib/navigation';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useCheckpointReplacement } from '../goal-form/useCheckpointReplacement';
 
 /** The gallery above an open goal form. Choosing a template fills that form's draft. */
 export function DraftTemplateGallery() {
-  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(navigateBack);
+  const { exitScreen } = useScreenExit();
+  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(exitScreen);
 
   return (
     <TemplateGallery onSelect={(template) => replaceCheckpoints({ kind: 'template', template })}>

@@ -1,5 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
@@ -7,14 +12,21 @@ import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 export interface DiscardGuardProps extends Pick<ConfirmDialogProps, 'title' | 'message'> {
   /** To leave after a save, render `false` first and navigate from an effect. */
   hasChanges: boolean;
+  /** Called just before the screen is left. */
+  onDiscard?: () => void;
 }
 
 /** Asks before a screen with changes is left, by a button, the back gesture or Android's Back. */
-export function DiscardGuard({ hasChanges, ...dialogProps }: DiscardGuardProps) {
+export function DiscardGuard({ hasChanges, onDiscard, ...dialogProps }: DiscardGuardProps) {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    // A screen above this one can navigate past it, and would cover the dialog.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
   if (!blockedAction) return null;
 
   return (
@@ -24,6 +36,7 @@ export function DiscardGuard({ hasChanges, ...dialogProps }: DiscardGuardProps) 
       cancelLabel="Keep editing"
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}

@@ -1,9 +1,9 @@
-import type { ListItem, ReviewedListItem } from '@starwend/core';
+import type { PlanItem, ReviewedListItem } from '@starwend/core';
 import { memo } from 'react';
 
 import { useDraft } from '../../../hooks/useDraft';
 import type { SequencedInputProps } from '../../../hooks/useInputSequence';
-import { colors } from '../../../theme';
+import { colors, goalColors } from '../../../theme';
 import { ScrollAnchor } from '../../ui/AnchoredScrollView';
 import { CheckpointInputRow } from '../CheckpointInputRow';
 import { DueDateButton } from '../DueDateButton';
@@ -11,11 +11,9 @@ import { DueDateButton } from '../DueDateButton';
 export interface ListItemRowProps extends ReviewedListItem {
   index: number;
   inputProps: SequencedInputProps | undefined;
-  onChange: (index: number, changes: Partial<ListItem>) => void;
+  onChange: (index: number, changes: Partial<PlanItem>) => void;
   onRemove: (index: number) => void;
 }
-
-const dateColors = { given: colors.accent, interpolated: colors.textMuted, invalid: colors.danger };
 
 export const ListItemRow = memo(function ListItemRow({
   index,
@@ -28,6 +26,8 @@ export const ListItemRow = memo(function ListItemRow({
   onRemove,
 }: ListItemRowProps) {
   const range = useDraft((draft) => draft.validRange);
+  const goalColor = useDraft((draft) => goalColors[draft.color]);
+  const dateColors = { given: goalColor, interpolated: colors.textMuted, invalid: colors.danger };
 
   return (
     <ScrollAnchor name={`item:${index}`}>

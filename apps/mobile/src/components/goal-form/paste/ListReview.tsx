@@ -1,26 +1,26 @@
-import type { ListItem, ReviewedListItem } from '@starwend/core';
+import type { ListItem, PlanItem, ReviewedListItem } from '@starwend/core';
 import { useCallback, type Dispatch, type SetStateAction } from 'react';
 
 import { ListItemRow } from './ListItemRow';
 import { useInputSequence } from '../../../hooks/useInputSequence';
-import { formatCount } from '../../../lib/formatters';
 import { colors } from '../../../theme';
 import { AppText } from '../../ui/AppText';
-import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 
-export interface ListReviewProps {
+export interface ListReviewProps<Item> {
   reviewedItems: ReviewedListItem[];
-  setItems: Dispatch<SetStateAction<ListItem[]>>;
+  setItems: Dispatch<SetStateAction<Item[]>>;
 }
 
-export function ListReview({ reviewedItems, setItems }: ListReviewProps) {
+export function ListReview<Item extends ListItem>({
+  reviewedItems,
+  setItems,
+}: ListReviewProps<Item>) {
   const inputSequence = useInputSequence(reviewedItems.length);
-  const errorCount = reviewedItems.filter(({ error }) => error).length;
   const hasInterpolatedDate = reviewedItems.some(({ dateStatus }) => dateStatus === 'interpolated');
 
   const changeItem = useCallback(
-    (changedIndex: number, changes: Partial<ListItem>) =>
+    (changedIndex: number, changes: Partial<PlanItem>) =>
       setItems((items) =>
         items.map((item, index) => (index === changedIndex ? { ...item, ...changes } : item)),
       ),
@@ -38,11 +38,6 @@ export function ListReview({ reviewedItems, setItems }: ListReviewProps) {
         {hasInterpolatedDate && 'Lines without a date are spaced evenly and marked with ~. '}
         Tap a title or a date to change it.
       </AppText>
-      {errorCount > 0 && (
-        <FieldError
-          message={`${formatCount(errorCount, 'line needs', 'lines need')} a look first.`}
-        />
-      )}
       <ListGroup>
         {reviewedItems.map((item, index) => (
           <ListItemRow

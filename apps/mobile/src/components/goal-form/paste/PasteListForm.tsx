@@ -5,17 +5,19 @@ import {
   reviewListItems,
   type ListItem,
 } from '@starwend/core';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { ListReview } from './ListReview';
 import { ListTextInput } from './ListTextInput';
 import { useDraftContext, useDraftStore, useUpdateDraft } from '../../../hooks/useDraft';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { formatCount } from '../../../lib/formatters';
-import { navigateBack } from '../../../lib/navigation';
+import { PlanPathPreview } from '../../planner/PlanPathPreview';
 import { AnchoredScrollView, type AnchoredScrollViewHandle } from '../../ui/AnchoredScrollView';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { DiscardGuard } from '../../ui/DiscardGuard';
+import { FieldError } from '../../ui/FieldError';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 
@@ -24,17 +26,15 @@ export function PasteListForm() {
   const [draft] = useState(useDraftStore().getState().draft);
   const updateDraft = useUpdateDraft();
   const context = useDraftContext();
+  const { isExiting, exitScreen } = useScreenExit();
   const scrollViewRef = useRef<AnchoredScrollViewHandle>(null);
-  const [step, setStep] = useState<'input' | 'review' | 'added'>('input');
+  const [step, setStep] = useState<'input' | 'review'>('input');
   const [text, setText] = useState('');
   const [textError, setTextError] = useState<string>();
   const [items, setItems] = useState<ListItem[]>([]);
   const reviewedItems = reviewListItems(draft, items);
-  const isReviewing = step !== 'input' && items.length > 0;
-
-  useEffect(() => {
-    if (step === 'added') navigateBack();
-  }, [step]);
+  const errorCount = reviewedItems.filter(({ error }) => error).length;
+  const isReviewing = step === 'review' && items.length > 0;
 
   function changeText(nextText: string) {
     setText(nextText);
@@ -58,18 +58,25 @@ export function PasteListForm() {
       return;
     }
     updateDraft((currentDraft) => addListItems(currentDraft, items, context));
-    setStep('added');
+    exitScreen();
   }
 
   const footer = isReviewing ? (
-    <ButtonRow>
-      <Button label="Edit text" variant="secondary" onPress={() => setStep('input')} />
-      <Button
-        label={`Add ${formatCount(items.length, 'checkpoint')}`}
-        isBusy={step === 'added'}
-        onPress={addItems}
-      />
-    </ButtonRow>
+    <>
+      {errorCount > 0 && (
+        <FieldError
+          message={`${formatCount(errorCount, 'line needs', 'lines need')} a look first.`}
+        />
+      )}
+      <ButtonRow>
+        <Button label="Edit text" variant="secondary" onPress={() => setStep('input')} />
+        <Button
+          label={`Add ${formatCount(items.length, 'checkpoint')}`}
+          isBusy={isExiting}
+          onPress={addItems}
+        />
+      </ButtonRow>
+    </>
   ) : (
     <Button label="Preview list" onPress={openReview} />
   );
@@ -79,7 +86,10 @@ export function PasteListForm() {
       <ScreenHeader title="Paste a list" exit="close" />
       <AnchoredScrollView ref={scrollViewRef}>
         {isReviewing ? (
-          <ListReview reviewedItems={reviewedItems} setItems={setItems} />
+          <>
+            <PlanPathPreview checkpointCount={draft.checkpoints.length + items.length} />
+            <ListReview reviewedItems={reviewedItems} setItems={setItems} />
+          </>
         ) : (
           <ListTextInput text={text} error={textError} onChange={changeText} />
         )}
@@ -87,7 +97,7 @@ export function PasteListForm() {
       <DiscardGuard
         title="Discard this list?"
         message="Its lines haven't been added to your goal."
-        hasChanges={text.trim() !== '' && step !== 'added'}
+        hasChanges={text.trim() !== '' && !isExiting}
       />
     </Screen>
   );
