@@ -2,8 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 import { addDays, type Goal } from '@starwend/core';
 import { buildGoal } from '@starwend/core/test/goal-builders';
 
-import { buildRaceGoal } from '../support/race-goal';
 import { openPreview, saveScreenshot, tapButton, TODAY } from '../support/preview';
+import { buildRaceGoal } from '../support/race-goal';
 
 const LONG_TITLE =
   'Walk the whole coastal path from the northern lighthouse to the southern harbour';

@@ -2,6 +2,7 @@ import {
   completeCheckpoint,
   getCompletionTones,
   revertCheckpointCompletion,
+  truncateText,
   type Checkpoint,
   type Goal,
 } from '@starwend/core';
@@ -28,6 +29,14 @@ export interface ActiveCompletion {
 const LEADING_TONE_VOLUME = 0.3;
 const FINAL_TONE_VOLUME = 1;
 const { feedbackMs, endMs, toneIntervalMs } = completionTiming;
+
+/** A longer title would make the toast tall enough to cover the checkpoint. */
+const MAX_TOAST_TITLE_LENGTH = 30;
+
+function formatToastMessage({ title }: Checkpoint): string {
+  const shortTitle = truncateText(title, MAX_TOAST_TITLE_LENGTH);
+  return shortTitle === title ? `“${title}” is lit` : `“${shortTitle}…” is lit`;
+}
 
 /** Completes a checkpoint of `goal`, then times the tones, the haptic and the Undo toast. */
 export function useCheckpointCompletion(goal: Goal) {
@@ -58,7 +67,7 @@ export function useCheckpointCompletion(goal: Goal) {
     setCompletion(null);
     if (isGoalComplete) navigateToGoalSummary(goal.id);
     showToast({
-      message: `“${checkpoint.title}” is lit`,
+      message: formatToastMessage(checkpoint),
       icon: Sparkle,
       // The summary has its own button for a note.
       actions: isGoalComplete ? [undoAction] : [noteAction, undoAction],

@@ -12,6 +12,13 @@ export interface PathShape extends DateRange {
 /** The cross-axis offset of a path's start point, on the scale of `computeCrossOffsets`. */
 const START_OFFSET = -0.6;
 
+/** Between these average gaps, a horizontal path changes from a zigzag into a slow wave. */
+const ZIGZAG_MIN_GAP = 24;
+const WAVE_MAX_GAP = 14;
+/** The zigzag keeps a small share, so that checkpoints on one date still fan out. */
+const MAX_WAVE_WEIGHT = 0.9;
+const WAVE_LENGTH = 120;
+
 export interface PathNode {
   date: CalendarDate;
   crossOffset: number;
@@ -31,11 +38,16 @@ export function getPathNodes(shape: PathShape): PathNode[] {
 /** Lays out `getPathNodes(shape)` within `size`, with x proportional to the date. */
 export function computeHorizontalLayout(shape: PathShape, size: Size): Point[] {
   const spanDays = Math.max(1, countDaysBetween(shape.startDate, shape.targetDate));
+  const averageGap = size.width / Math.max(1, shape.checkpoints.length);
+  const density = (ZIGZAG_MIN_GAP - averageGap) / (ZIGZAG_MIN_GAP - WAVE_MAX_GAP);
+  const waveWeight = Math.min(MAX_WAVE_WEIGHT, Math.max(0, density));
 
-  return getPathNodes(shape).map(({ date, crossOffset }) => ({
-    x: (countDaysBetween(shape.startDate, clampDate(date, shape)) / spanDays) * size.width,
-    y: ((1 - crossOffset) / 2) * size.height,
-  }));
+  return getPathNodes(shape).map(({ date, crossOffset }) => {
+    const x = (countDaysBetween(shape.startDate, clampDate(date, shape)) / spanDays) * size.width;
+    const waveOffset = -Math.cos((x / WAVE_LENGTH) * 2 * Math.PI);
+    const offset = waveWeight * waveOffset + (1 - waveWeight) * crossOffset;
+    return { x, y: ((1 - offset) / 2) * size.height };
+  });
 }
 
 /** Lays out `getPathNodes(shape)` downward at `nodeYs`, with x from `minX` to `maxX`. */

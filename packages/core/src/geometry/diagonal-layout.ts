@@ -9,14 +9,23 @@ const END_POINT: Point = { x: 1, y: 0 };
 /** More candidates per point give more even spacing and less variety. */
 const CANDIDATE_COUNT = 10;
 
+// Points keep clear of the diagonal's ends, most of all of the larger final marker.
+const MIN_PROGRESS = 0.06;
+const MAX_PROGRESS = 0.84;
+
 // More points get a wider lens. Above 1 / π, it would reach outside the square.
 const MIN_HALF_WIDTH = 0.16;
 const MAX_HALF_WIDTH = 0.31;
 const HALF_WIDTH_PER_POINT = 0.003;
 
+/** Several routes are tried, with at most this many points among them. */
+const POINT_BUDGET = 90;
+/** The chosen route is neither a straight line nor one that doubles back on itself. */
+const PREFERRED_SHARPEST_ANGLE = Math.PI / 2;
+
 /** Returns a random point in a lens around the diagonal. Its edges are likelier than its middle. */
 function createCandidate(getRandom: () => number, halfWidth: number): Point {
-  const progress = getRandom();
+  const progress = MIN_PROGRESS + getRandom() * (MAX_PROGRESS - MIN_PROGRESS);
   const shift = Math.cos(getRandom() * Math.PI) * Math.sin(progress * Math.PI) * halfWidth;
   return { x: progress + shift, y: 1 - progress + shift };
 }
@@ -55,8 +64,8 @@ function isShorterReversed(route: Point[], firstIndex: number, lastIndex: number
 }
 
 /** The 2-opt heuristic: reverses sections while that shortens the route, which leaves no crossing. */
-function shortenRoute(points: readonly Point[]): Point[] {
-  const route = [...points];
+function findShortRoute(points: readonly Point[]): Point[] {
+  const route = [...points].sort((left, right) => left.x - left.y - (right.x - right.y));
   let hasChanged = true;
 
   while (hasChanged) {
@@ -73,13 +82,32 @@ function shortenRoute(points: readonly Point[]): Point[] {
   return route;
 }
 
+/** Returns the smallest angle, in radians, between two consecutive segments of `route`. */
+function getSharpestAngle(route: readonly Point[]): number {
+  const angles = route.map((point, index) => {
+    const previous = route[index - 1];
+    const next = route[index + 1];
+    if (!previous || !next) return Math.PI;
+
+    const getDirection = ({ x, y }: Point) => Math.atan2(y - point.y, x - point.x);
+    return Math.acos(Math.cos(getDirection(previous) - getDirection(next)));
+  });
+  return Math.min(...angles);
+}
+
 /**
  * Returns the start point and one point per checkpoint, on a route that winds from the bottom left
  * of `size` to its top right. It depends only on the shape's ID and its number of checkpoints.
  */
 export function computeDiagonalLayout(shape: PathShape, size: Size): Point[] {
-  const points = scatterPoints(shape.id, shape.checkpoints.length + 1);
-  points.sort((left, right) => left.x - left.y - (right.x - right.y));
+  const pointCount = shape.checkpoints.length + 1;
+  const attemptCount = Math.max(1, Math.floor(POINT_BUDGET / pointCount));
 
-  return shortenRoute(points).map(({ x, y }) => ({ x: x * size.width, y: y * size.height }));
+  const attempts = Array.from({ length: attemptCount }, (_, attemptIndex) => {
+    const route = findShortRoute(scatterPoints(`${shape.id}-${attemptIndex}`, pointCount));
+    return { route, error: Math.abs(getSharpestAngle(route) - PREFERRED_SHARPEST_ANGLE) };
+  });
+  const { route } = attempts.reduce((best, next) => (next.error < best.error ? next : best));
+
+  return route.map(({ x, y }) => ({ x: x * size.width, y: y * size.height }));
 }

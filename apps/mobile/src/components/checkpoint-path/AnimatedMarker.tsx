@@ -24,12 +24,11 @@ export function AnimatedMarker({ center, color, scale, elapsedMs, startMs }: Ani
     const timeMs = elapsedMs.get() - startMs;
     const growth = applyEaseOut(getPhaseProgress(timeMs, 0, overshootMs));
     const settling = applyEaseInOut(getPhaseProgress(timeMs, overshootMs, settleMs));
-    const turning = applyEaseOut(getPhaseProgress(timeMs, 0, settleMs));
 
     return [
       { translateX: center.x },
       { translateY: center.y },
-      { rotate: INITIAL_ROTATION * (1 - turning) },
+      { rotate: INITIAL_ROTATION * (1 - growth) },
       { scale: scale * (OVERSHOOT_SCALE * growth - (OVERSHOOT_SCALE - 1) * settling) },
     ];
   });

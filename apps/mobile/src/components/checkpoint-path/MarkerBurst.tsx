@@ -17,7 +17,14 @@ const BURST_DURATION_MS = completionTiming.overshootMs + completionTiming.settle
 const FADE_IN_FRACTION = 0.1;
 const FLASH_RADIUS = 92;
 const PARTICLE_COUNT = 12;
-const PARTICLE_DISTANCES = [58, 38, 48];
+const PARTICLE_DISTANCES = [84, 54, 72, 60];
+/** Rings and particles start at the marker's tips, which keeps its outline crisp. */
+const START_DISTANCE = 16;
+
+function getSpreadDistance(progress: number, maxDistance: number): number {
+  'worklet';
+  return START_DISTANCE + (maxDistance - START_DISTANCE) * applyEaseOut(progress);
+}
 
 function getBurstOpacity(progress: number): number {
   'worklet';
@@ -25,12 +32,15 @@ function getBurstOpacity(progress: number): number {
 }
 
 function Flash({ color, progress }: BurstLayerProps) {
-  const opacity = useDerivedValue(() => 0.8 * getBurstOpacity(progress.get()) ** 2);
+  const opacity = useDerivedValue(() => 0.9 * getBurstOpacity(progress.get()) ** 1.6);
 
   return (
     <Group opacity={opacity}>
-      <Group opacity={0.55}>
+      <Group opacity={0.4}>
         <RadialGlow radius={FLASH_RADIUS} color={color} />
+      </Group>
+      <Group opacity={0.2}>
+        <RadialGlow radius={FLASH_RADIUS * 2.4} color={color} />
       </Group>
       <Group transform={[{ scaleX: 1.3 }, { scaleY: 0.035 }]}>
         <RadialGlow radius={FLASH_RADIUS} color={colors.highlight} />
@@ -51,7 +61,7 @@ function Ring({ color, progress, delayFraction, maxRadius }: RingProps) {
   const ringProgress = useDerivedValue(() =>
     getPhaseProgress(progress.get(), delayFraction, 1 - delayFraction),
   );
-  const radius = useDerivedValue(() => maxRadius * applyEaseOut(ringProgress.get()));
+  const radius = useDerivedValue(() => getSpreadDistance(ringProgress.get(), maxRadius));
   const opacity = useDerivedValue(() => 0.75 * getBurstOpacity(ringProgress.get()) ** 1.5);
 
   return (
@@ -72,7 +82,7 @@ function Particles({ color, progress }: BurstLayerProps) {
     Array.from({ length: PARTICLE_COUNT }, (_, index) => {
       const angle = ((index + 0.4) / PARTICLE_COUNT) * 2 * Math.PI;
       const maxDistance = PARTICLE_DISTANCES[index % PARTICLE_DISTANCES.length] ?? 0;
-      const distance = maxDistance * applyEaseOut(progress.get());
+      const distance = getSpreadDistance(progress.get(), maxDistance);
       return { x: Math.cos(angle) * distance, y: Math.sin(angle) * distance };
     }),
   );
@@ -92,9 +102,12 @@ export function MarkerBurst({ center, color, scale, elapsedMs, startMs }: Animat
   const layerProps = { color: goalColors[color], progress };
 
   return (
-    <Group transform={[{ translateX: center.x }, { translateY: center.y }, { scale }]}>
+    <Group
+      blendMode="screen"
+      transform={[{ translateX: center.x }, { translateY: center.y }, { scale }]}
+    >
       <Flash {...layerProps} />
-      <Ring {...layerProps} delayFraction={0} maxRadius={68} />
+      <Ring {...layerProps} delayFraction={0} maxRadius={64} />
       <Ring {...layerProps} delayFraction={0.2} maxRadius={44} />
       <Particles color={colors.highlight} progress={progress} />
     </Group>

@@ -17,14 +17,13 @@ export interface SummaryAnimationProps {
   drawing: PathDrawing;
 }
 
-export const HALO_RADIUS = 84;
-
+const HALO_RADIUS = 84;
 const HALO_RINGS = [
   { r: HALO_RADIUS * 0.43, opacity: 0.45 },
   { r: HALO_RADIUS * 0.68, opacity: 0.22 },
   { r: HALO_RADIUS, opacity: 0.1 },
 ];
-const FINAL_MARKER_SCALE = 1.9;
+const HALO_MARKER_SCALE = 1.9;
 const TRAVEL_START_MS = 400;
 const BASE_TRAVEL_MS = 1100;
 const TRAVEL_MS_PER_SEGMENT = 30;
@@ -66,7 +65,7 @@ export function SummaryAnimation({ drawing }: SummaryAnimationProps) {
   const markers = segments.map(({ end }, index) => ({
     center: end,
     color: drawing.color,
-    scale: index === segments.length - 1 ? FINAL_MARKER_SCALE : drawing.scale,
+    scale: index === segments.length - 1 ? HALO_MARKER_SCALE : drawing.scale,
     elapsedMs,
     startMs: TRAVEL_START_MS + travelMs * (segmentEndFractions[index] ?? 1),
   }));

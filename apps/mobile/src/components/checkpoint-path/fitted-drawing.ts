@@ -8,7 +8,7 @@ import {
 } from '@starwend/core';
 
 import { MARKER_GLOW_RADIUS } from './marker-pictures';
-import type { PathDrawing } from './path-picture';
+import { FINAL_MARKER_SCALE, type PathDrawing } from './path-picture';
 
 export interface FittedPathOptions {
   shape: PathShape;
@@ -37,13 +37,19 @@ const layouts = {
   },
 };
 
+/** Returns how far the markers reach beyond the path, in units of `MARKER_GLOW_RADIUS`. */
+function getInsetFactor(states: readonly CheckpointState[]): number {
+  if (states.at(-1) === 'done') return FINAL_MARKER_SCALE;
+  return states.includes('done') ? 1 : 0.55;
+}
+
 /** Lays a whole path out within `size`, with room at the edges for the markers. */
 export function computeFittedDrawing(options: FittedPathOptions, size: Size): PathDrawing {
   const { shape, color, layout, maxScale } = options;
   const states = options.states ?? shape.checkpoints.map((): CheckpointState => 'pending');
   const uncrowdedScale = layouts[layout].getUncrowdedScale(size, shape.checkpoints.length);
   const scale = Math.max(MIN_SCALE, Math.min(maxScale, uncrowdedScale));
-  const inset = MARKER_GLOW_RADIUS * scale * (states.includes('done') ? 1 : 0.4);
+  const inset = MARKER_GLOW_RADIUS * scale * getInsetFactor(states);
   const innerSize = { width: size.width - inset * 2, height: size.height - inset * 2 };
   const points = layouts[layout].computePoints(shape, innerSize).map(({ x, y }) => ({
     x: x + inset,

@@ -31,10 +31,10 @@ export interface PathDrawing {
 /** Skia's default bounds start at the origin, and would cull whatever lies left of or above it. */
 export const PICTURE_BOUNDS = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
-const FINAL_MARKER_SCALE = 1.35;
+export const FINAL_MARKER_SCALE = 1.35;
 
 /** Stacked translucent strokes look like a blurred glow and cost far less per frame. */
-export const COMPLETED_PATH_STROKES = [
+const COMPLETED_PATH_STROKES = [
   { width: 14, opacity: 0.03 },
   { width: 10, opacity: 0.045 },
   { width: 6, opacity: 0.09 },

@@ -1,9 +1,11 @@
 import { getTitleError, MAX_TITLE_LENGTH, renameCheckpoint, type Checkpoint } from '@starwend/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useGoalMutation } from '../../hooks/useGoals';
 import { navigateBack } from '../../lib/navigation';
+import { joinLines } from '../goal-form/join-lines';
 import { Button } from '../ui/Button';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
@@ -17,19 +19,24 @@ export function RenameCheckpointForm({ checkpoint }: RenameCheckpointFormProps) 
   const [title, setTitle] = useState(checkpoint.title);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const renameMutation = useGoalMutation(renameCheckpoint);
-  const isSaving = renameMutation.isPending || renameMutation.isSuccess;
+  const isSaved = renameMutation.isSuccess;
+  const isBusy = renameMutation.isPending || isSaved;
   const error = getTitleError(title);
   // A field that was only just cleared is not a mistake yet.
   const isErrorVisible = hasSubmitted || title.trim() !== '';
 
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
   function saveTitle() {
     setHasSubmitted(true);
-    if (error !== undefined || isSaving) return;
-    renameMutation.mutate({ ...checkpoint, title }, { onSuccess: navigateBack });
+    if (error !== undefined || isBusy) return;
+    renameMutation.mutate({ ...checkpoint, title });
   }
 
   return (
-    <Screen footer={<Button label="Save" isBusy={isSaving} onPress={saveTitle} />}>
+    <Screen footer={<Button label="Save" isBusy={isBusy} onPress={saveTitle} />}>
       <ScreenHeader title="Rename checkpoint" exit="close" />
       <ScreenScrollView>
         <TextField
@@ -42,10 +49,15 @@ export function RenameCheckpointForm({ checkpoint }: RenameCheckpointFormProps) 
           multiline
           enterKeyHint="done"
           submitBehavior="submit"
-          onChangeText={setTitle}
+          onChangeText={(text) => setTitle(joinLines(text))}
           onSubmitEditing={saveTitle}
         />
       </ScreenScrollView>
+      <DiscardGuard
+        hasChanges={!isSaved && title.trim() !== checkpoint.title}
+        title="Discard the new title?"
+        message={`The checkpoint will stay “${checkpoint.title}”.`}
+      />
     </Screen>
   );
 }

@@ -1,21 +1,29 @@
 import type { Goal, ProgressStatus } from '@starwend/core';
+import { LinearGradient } from 'expo-linear-gradient';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RescheduleSheet } from './RescheduleSheet';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useGoalArchive } from '../../hooks/useGoalArchive';
 import { navigateToGoalSummary } from '../../lib/goal-navigation';
-import { radii, shadows, sizes, spacing } from '../../theme';
+import { applyOpacity, colors, radii, shadows, sizes, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 
 export interface SuggestedActionProps {
   goal: Goal;
   status: ProgressStatus;
 }
+
+/** Rows fade out as they scroll under the button. */
+const FADE_COLORS = [
+  applyOpacity(colors.background, 0),
+  applyOpacity(colors.background, 0.85),
+  colors.background,
+] as const;
 
 function hasSuggestedAction(status: ProgressStatus) {
   return status === 'overdue' || status === 'completed' || status === 'archived';
@@ -45,11 +53,10 @@ export function SuggestedAction({ goal, status }: SuggestedActionProps) {
   return (
     <>
       {hasSuggestedAction(status) && (
-        <Button
-          {...actions[status]}
-          variant="secondary"
-          style={[styles.button, { bottom: bottomInset }]}
-        />
+        <View pointerEvents="box-none" style={[styles.container, { paddingBottom: bottomInset }]}>
+          <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+          <Button {...actions[status]} variant="secondary" style={styles.button} />
+        </View>
       )}
       {isRescheduling && <RescheduleSheet goal={goal} onClose={() => setIsRescheduling(false)} />}
     </>
@@ -57,12 +64,15 @@ export function SuggestedAction({ goal, status }: SuggestedActionProps) {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  container: {
     position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.pill,
-    boxShadow: shadows.raised,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xxxl,
   },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  button: { paddingHorizontal: spacing.xl, borderRadius: radii.pill, boxShadow: shadows.raised },
 });

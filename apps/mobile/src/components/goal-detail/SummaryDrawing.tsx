@@ -14,7 +14,7 @@ export interface SummaryDrawingProps {
 }
 
 /** Fractions of the view's size. The top and the right hold the rings of the final marker. */
-const MARGINS = { top: 0.18, right: 0.16, bottom: 0.03, left: 0.08 };
+const MARGINS = { top: 0.17, right: 0.15, bottom: 0.02, left: 0.06 };
 /** The canvas reaches this far below the view, so that it does not cut off a glow. */
 const BOTTOM_OVERFLOW = spacing.xxxl;
 
