@@ -43,7 +43,7 @@ export function useOpenBackup() {
 function hasReminders({ manifest }: OpenedBackup): boolean {
   return (
     manifest.preferences.dailyReminderOn ||
-    manifest.goals.some(({ remindersEnabled }) => remindersEnabled)
+    manifest.goals.some(({ remindersEnabled, status }) => remindersEnabled && status === 'active')
   );
 }
 

@@ -9,21 +9,26 @@ import { useEffect, useRef, useState } from 'react';
 
 export type FailureReason = Exclude<BackupErrorReason, 'cancelled'> | 'unknown';
 
+interface TaskFailure {
+  reason: FailureReason;
+  /** The error's technical message. */
+  detail: string;
+}
+
 export interface BackupTask {
   isRunning: boolean;
   hasSucceeded: boolean;
   /** `null` while the system's picker is open. */
   progress: BackupProgress | null;
-  failureReason: FailureReason | null;
+  failure: TaskFailure | null;
   start: () => void;
   cancel: () => void;
   dismissFailure: () => void;
 }
 
-function getFailureReason(error: Error | null): FailureReason | null {
-  if (error === null) return null;
-  if (!(error instanceof BackupError)) return 'unknown';
-  return error.reason === 'cancelled' ? null : error.reason;
+function getFailure(error: Error): TaskFailure | null {
+  const reason = error instanceof BackupError ? error.reason : 'unknown';
+  return reason === 'cancelled' ? null : { reason, detail: error.message };
 }
 
 /** Runs `operation` once at a time, with progress. Unmounting cancels it. */
@@ -47,7 +52,7 @@ export function useBackupTask(
     isRunning: mutation.isPending,
     hasSucceeded: mutation.isSuccess,
     progress,
-    failureReason: getFailureReason(mutation.error),
+    failure: mutation.error && getFailure(mutation.error),
     start() {
       if (abortControllerRef.current) return;
       abortControllerRef.current = new AbortController();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { truncateText } from '../text';
 import { BackupError } from './errors';
 import {
   APP_NAME,
@@ -11,6 +12,9 @@ import {
   type Manifest,
 } from './manifest';
 import { processInChunks, yieldToEventLoop, type BackupTaskOptions } from './progress';
+
+/** The user sees the message, and it can quote a value of any length. */
+const MAX_MESSAGE_LENGTH = 300;
 
 /** The fields that every version of the format has. */
 const identitySchema = z.object({ app: z.literal(APP_NAME), formatVersion: z.unknown() });
@@ -45,7 +49,7 @@ function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: (stri
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new BackupError('invalidData', problems.join('; '));
+  throw new BackupError('invalidData', truncateText(problems.join('\n'), MAX_MESSAGE_LENGTH));
 }
 
 async function parseItems<Item>(

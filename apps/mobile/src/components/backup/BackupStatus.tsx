@@ -1,4 +1,4 @@
-import { toLocalDate } from '@starwend/core';
+import { countDaysBetween, toLocalDate } from '@starwend/core';
 import Archive from 'lucide-react-native/icons/archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
@@ -6,29 +6,39 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../hooks/useSettings';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
 import { colors, spacing } from '../../theme';
-import { IconMessage } from '../ui/IconMessage';
+import { IconMessage, type IconMessageProps } from '../ui/IconMessage';
+
+const MAX_RECENT_AGE_DAYS = 30;
+
+const dueIcon = { icon: Archive, iconColor: colors.accent };
+const recentIcon = { icon: ShieldCheck, iconColor: colors.success };
+
+function useStatusMessage(): IconMessageProps {
+  const { lastBackupAt } = useSettings();
+  const { formatters, timeZone, today } = useDeviceCalendar();
+  if (lastBackupAt === null) {
+    return {
+      ...dueIcon,
+      title: 'No backup yet',
+      message: 'Your sky lives only on this phone.\nA backup brings it to your next one.',
+    };
+  }
+
+  const backupDate = toLocalDate(lastBackupAt, timeZone);
+  const title = `Backed up ${formatters.formatRelativeDate(backupDate)}`;
+  return countDaysBetween(backupDate, today) > MAX_RECENT_AGE_DAYS
+    ? {
+        ...dueIcon,
+        title,
+        message: `A new backup would add everything since ${formatters.formatShortDate(backupDate)}.`,
+      }
+    : { ...recentIcon, title, message: formatters.formatTimestamp(lastBackupAt) };
+}
 
 export function BackupStatus() {
-  const { lastBackupAt } = useSettings();
-  const { formatters, timeZone } = useDeviceCalendar();
-
   return (
     <View style={styles.status}>
-      {lastBackupAt === null ? (
-        <IconMessage
-          icon={Archive}
-          iconColor={colors.accent}
-          title="No backup yet"
-          message="Your sky lives only on this phone. A backup brings it to your next one."
-        />
-      ) : (
-        <IconMessage
-          icon={ShieldCheck}
-          iconColor={colors.success}
-          title={`Backed up ${formatters.formatRelativeDate(toLocalDate(lastBackupAt, timeZone))}`}
-          message={formatters.formatTimestamp(lastBackupAt)}
-        />
-      )}
+      <IconMessage {...useStatusMessage()} />
     </View>
   );
 }

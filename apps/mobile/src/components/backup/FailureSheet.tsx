@@ -1,13 +1,15 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
 
 import type { FailureMessages } from './failure-messages';
 import { Notice } from './Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { BackupTask } from '../../hooks/useBackupTask';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { IconMessage } from '../ui/IconMessage';
 import { Sheet } from '../ui/Sheet';
-import { SheetHeader } from '../ui/SheetHeader';
 
 export interface FailureSheetProps {
   task: BackupTask;
@@ -17,13 +19,14 @@ export interface FailureSheetProps {
 
 /** Renders nothing unless `task` has failed. */
 export function FailureSheet({ task, messages, retryLabel = 'Try again' }: FailureSheetProps) {
-  const failure = task.failureReason && (messages[task.failureReason] ?? messages.unknown);
-  useAnnouncement(failure?.title);
+  const { failure } = task;
+  const { icon, title, message } = messages[failure?.reason ?? 'unknown'] ?? messages.unknown;
+  useAnnouncement(failure ? title : undefined);
   if (!failure) return null;
 
   return (
     <Sheet
-      label={failure.title}
+      label={title}
       onClose={task.dismissFailure}
       footer={
         <>
@@ -32,8 +35,20 @@ export function FailureSheet({ task, messages, retryLabel = 'Try again' }: Failu
         </>
       }
     >
-      <SheetHeader title={failure.title} subtitle={failure.message} />
-      <Notice icon={ShieldCheck} color={colors.success} text="Nothing on this phone has changed." />
+      <View style={styles.header}>
+        <IconMessage icon={icon} iconColor={colors.overdue} title={title} message={message} />
+      </View>
+      {failure.reason === 'invalidData' && (
+        <Notice icon={CircleAlert} color={colors.overdue} text={failure.detail} />
+      )}
+      <AppText variant="smallStrong" color={colors.success} align="center">
+        Nothing on this phone has changed.
+      </AppText>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The sheet's scroll view would clip the icon's glow.
+  header: { paddingTop: spacing.xl },
+});

@@ -22,7 +22,7 @@ export function RestoreCard() {
         iconColor={colors.info}
         title="Restore from a backup"
         titleVariant="heading"
-        subtitle="You'll see what it holds before anything changes."
+        subtitle="You'll see what it holds first."
       />
       <Button
         label="Choose a backup"

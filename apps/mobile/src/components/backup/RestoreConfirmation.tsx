@@ -36,7 +36,7 @@ export function RestoreConfirmation({ backup, onClose }: RestoreConfirmationProp
   const { formatTimestamp } = useDateFormatters();
   const isPhoneEmpty = storedCounts?.goalCount === 0;
 
-  if (task.failureReason) {
+  if (task.failure) {
     return (
       <FailureSheet task={{ ...task, dismissFailure: onClose }} messages={restoreFailureMessages} />
     );
