@@ -1,6 +1,7 @@
 import { addDays } from '@starwend/core';
 import { buildGoal } from '@starwend/core/test/goal-builders';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { navigateToGoal } from '../../src/lib/navigation';
 import { getStoredGoal, queryButton, renderGoalDetail } from '../support/goal-detail';
@@ -98,6 +99,15 @@ describe('the checkpoint list', () => {
 
     expect(screen.getByText(title)).not.toHaveProp('numberOfLines');
     expect(queryButton(/^a+,/)).toHaveStyle({ minHeight: 72, height: undefined });
+  });
+
+  it('keeps the completion button reachable by scrolling under an 80-character title', async () => {
+    await renderGoalDetail(buildGoal({ checkpoints: [{ title: 'a'.repeat(80) }] }));
+
+    await pressButton(/^a+,/);
+
+    const sheetScrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+    expect(within(sheetScrollView).getByRole('button', { name: 'Illuminate' })).toBeOnTheScreen();
   });
 });
 

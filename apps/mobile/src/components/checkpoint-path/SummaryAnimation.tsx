@@ -17,27 +17,28 @@ export interface SummaryAnimationProps {
   drawing: PathDrawing;
 }
 
-const HALO_RADIUS = 84;
+const HALO_RADIUS = 44;
 const HALO_RINGS = [
   { r: HALO_RADIUS * 0.43, opacity: 0.45 },
   { r: HALO_RADIUS * 0.68, opacity: 0.22 },
   { r: HALO_RADIUS, opacity: 0.1 },
 ];
-const HALO_MARKER_SCALE = 1.9;
+/** Added rather than multiplied, so that the final marker stays large in a crowded path. */
+const FINAL_MARKER_EXTRA_SCALE = 0.9;
 const TRAVEL_START_MS = 400;
 const BASE_TRAVEL_MS = 1100;
 const TRAVEL_MS_PER_SEGMENT = 30;
 const HALO_MS = 1100;
 
 /** Rings that spread from `center` at `startMs` and stay. */
-function Halo({ center, color, elapsedMs, startMs }: AnimatedMarkerProps) {
+function Halo({ center, color, scale, elapsedMs, startMs }: AnimatedMarkerProps) {
   const progress = useDerivedValue(() =>
     applyEaseOut(getPhaseProgress(elapsedMs.get(), startMs, HALO_MS)),
   );
   const transform = useDerivedValue(() => [
     { translateX: center.x },
     { translateY: center.y },
-    { scale: 0.3 + 0.7 * progress.get() },
+    { scale: scale * (0.3 + 0.7 * progress.get()) },
   ]);
 
   return (
@@ -45,7 +46,7 @@ function Halo({ center, color, elapsedMs, startMs }: AnimatedMarkerProps) {
       <Group opacity={0.2}>
         <RadialGlow radius={HALO_RADIUS * 1.4} color={goalColors[color]} />
       </Group>
-      <Group color={goalColors[color]} style="stroke" strokeWidth={1}>
+      <Group color={goalColors[color]} style="stroke" strokeWidth={1 / scale}>
         {HALO_RINGS.map((ring) => (
           <Circle key={ring.r} c={ORIGIN} {...ring} />
         ))}
@@ -65,7 +66,7 @@ export function SummaryAnimation({ drawing }: SummaryAnimationProps) {
   const markers = segments.map(({ end }, index) => ({
     center: end,
     color: drawing.color,
-    scale: index === segments.length - 1 ? HALO_MARKER_SCALE : drawing.scale,
+    scale: drawing.scale + (index === segments.length - 1 ? FINAL_MARKER_EXTRA_SCALE : 0),
     elapsedMs,
     startMs: TRAVEL_START_MS + travelMs * (segmentEndFractions[index] ?? 1),
   }));

@@ -28,30 +28,34 @@ export function CheckpointHeading({ goal, checkpoint, onEdit }: CheckpointHeadin
 
   return (
     <View style={styles.heading}>
-      <View style={styles.text}>
-        <View style={styles.statusRow}>
-          <AppText variant="overline" color={colors.textMuted}>
-            {`Checkpoint ${position} of ${goal.checkpoints.length}`}
-          </AppText>
-          {completedAt !== null && (
-            <Pill
-              label={`Lit ${formatters.formatShortDate(toLocalDate(completedAt, timeZone))}`}
-              color={goalColors[goal.color]}
-            />
-          )}
-          {getCheckpointState(checkpoint, today) === 'overdue' && (
-            <Pill label="Overdue" color={colors.overdue} />
-          )}
+      <View style={styles.titleRow}>
+        <View style={styles.text}>
+          <View style={styles.statusRow}>
+            <AppText variant="overline" color={colors.textMuted}>
+              {`Checkpoint ${position} of ${goal.checkpoints.length}`}
+            </AppText>
+            {completedAt !== null && (
+              <Pill
+                label={`Lit ${formatters.formatShortDate(toLocalDate(completedAt, timeZone))}`}
+                color={goalColors[goal.color]}
+              />
+            )}
+            {getCheckpointState(checkpoint, today) === 'overdue' && (
+              <Pill label="Overdue" color={colors.overdue} />
+            )}
+          </View>
+          <SheetHeader title={checkpoint.title} />
         </View>
-        <SheetHeader title={checkpoint.title} subtitle={subtitle} />
+        {onEdit && <IconButton label="Edit checkpoint" icon={Pencil} onPress={onEdit} />}
       </View>
-      {onEdit && <IconButton label="Edit checkpoint" icon={Pencil} onPress={onEdit} />}
+      <AppText color={colors.textMuted}>{subtitle}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.md },
+  heading: { gap: spacing.xxs },
+  titleRow: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

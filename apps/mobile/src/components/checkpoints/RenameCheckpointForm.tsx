@@ -1,8 +1,8 @@
 import { getTitleError, MAX_TITLE_LENGTH, renameCheckpoint, type Checkpoint } from '@starwend/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useGoalMutation } from '../../hooks/useGoals';
-import { navigateBack } from '../../lib/navigation';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { joinLines } from '../goal-form/join-lines';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -19,20 +19,16 @@ export function RenameCheckpointForm({ checkpoint }: RenameCheckpointFormProps) 
   const [title, setTitle] = useState(checkpoint.title);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const renameMutation = useGoalMutation(renameCheckpoint);
-  const isSaved = renameMutation.isSuccess;
-  const isBusy = renameMutation.isPending || isSaved;
+  const { isExiting, exitScreen } = useScreenExit();
+  const isBusy = renameMutation.isPending || isExiting;
   const error = getTitleError(title);
   // A field that was only just cleared is not a mistake yet.
   const isErrorVisible = hasSubmitted || title.trim() !== '';
 
-  useEffect(() => {
-    if (isSaved) navigateBack();
-  }, [isSaved]);
-
   function saveTitle() {
     setHasSubmitted(true);
     if (error !== undefined || isBusy) return;
-    renameMutation.mutate({ ...checkpoint, title });
+    renameMutation.mutate({ ...checkpoint, title }, { onSuccess: exitScreen });
   }
 
   return (
@@ -54,7 +50,7 @@ export function RenameCheckpointForm({ checkpoint }: RenameCheckpointFormProps) 
         />
       </ScreenScrollView>
       <DiscardGuard
-        hasChanges={!isSaved && title.trim() !== checkpoint.title}
+        hasChanges={!isExiting && title.trim() !== checkpoint.title}
         title="Discard the new title?"
         message={`The checkpoint will stay “${checkpoint.title}”.`}
       />

@@ -66,6 +66,8 @@ export function CheckpointList({ goal, completion, scrollY, onSelect }: Checkpoi
         return <StartRow startDate={goal.startDate} laneWidth={laneWidth} />;
       case 'today':
         return <TodayDivider />;
+      case 'spacer':
+        return <View style={{ height: bottomInset + BOTTOM_CLEARANCE }} />;
       case 'checkpoint':
         return (
           <CheckpointRow
@@ -101,7 +103,6 @@ export function CheckpointList({ goal, completion, scrollY, onSelect }: Checkpoi
             <ReminderOfferCard goal={goal} />
           </View>
         }
-        contentContainerStyle={{ paddingBottom: bottomInset + BOTTOM_CLEARANCE }}
         // Otherwise the list would follow its top row when a new due date moves that row.
         maintainVisibleContentPosition={{ disabled: true }}
         onCommitLayoutEffect={updateMarkerYs}

@@ -1,6 +1,7 @@
 import { countDaysBetween, getGoalProgress, type CalendarDate, type Goal } from '@starwend/core';
 import { StyleSheet, View } from 'react-native';
 
+import { GoalTitle } from './GoalTitle';
 import { formatCount } from '../../lib/formatters';
 import { getStatusDisplay } from '../../lib/progress-status';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
@@ -27,9 +28,7 @@ export function GoalHeading({ goal }: GoalHeadingProps) {
       <AppText variant="overline" color={colors.textMuted}>
         {formatters.formatDateRange(goal)}
       </AppText>
-      <AppText role="heading" variant="display">
-        {goal.title}
-      </AppText>
+      <GoalTitle title={goal.title} />
       {goal.destination !== '' && <AppText color={colors.textMuted}>{goal.destination}</AppText>}
       <View style={styles.status}>
         <Pill {...getStatusDisplay(goal, progress, formatters)} />

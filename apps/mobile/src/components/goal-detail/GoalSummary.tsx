@@ -2,6 +2,7 @@ import type { Goal, GoalCompletion } from '@starwend/core';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { GoalTitle } from './GoalTitle';
 import { SummaryDrawing } from './SummaryDrawing';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useEntryCounts } from '../../hooks/useJournal';
@@ -60,9 +61,7 @@ export function GoalSummary({ goal, completion }: GoalSummaryProps) {
           <AppText variant="overline" color={goalColors[goal.color]} align="center">
             Constellation complete
           </AppText>
-          <AppText role="heading" variant="display" align="center">
-            {goal.title}
-          </AppText>
+          <GoalTitle title={goal.title} align="center" />
         </View>
         <Card style={styles.statistics}>
           <Statistic count={goal.checkpoints.length} singular="star lit" plural="stars lit" />
@@ -72,11 +71,17 @@ export function GoalSummary({ goal, completion }: GoalSummaryProps) {
           )}
         </Card>
         <ButtonRow>
-          <Button label="Back to your sky" variant="secondary" onPress={navigateHome} />
+          <Button
+            label="Back to your sky"
+            variant="secondary"
+            onPress={navigateHome}
+            style={styles.button}
+          />
           {finalCheckpoint && goal.status !== 'archived' && (
             <Button
               label="Write about it"
               onPress={() => navigateToEntryEditor(finalCheckpoint.id)}
+              style={styles.button}
             />
           )}
         </ButtonRow>
@@ -98,6 +103,8 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.xxs },
   statistics: { flexDirection: 'row', paddingVertical: spacing.md },
   statistic: { flex: 1, alignItems: 'center' },
+  // With less padding, both buttons fit on one line of a small phone.
+  button: { paddingHorizontal: spacing.sm },
   // The Undo toast covers this area, which keeps it off the buttons.
   footnote: { justifyContent: 'center', minHeight: sizes.button },
 });

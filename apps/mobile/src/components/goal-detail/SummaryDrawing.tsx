@@ -53,5 +53,5 @@ export const SummaryDrawing = memo(function SummaryDrawing({ goal }: SummaryDraw
 });
 
 const styles = StyleSheet.create({
-  drawing: { flexGrow: 1, minHeight: 160, pointerEvents: 'none' },
+  drawing: { flexGrow: 1, minHeight: 200, pointerEvents: 'none' },
 });

@@ -23,7 +23,7 @@ export function useListLayout(items: readonly ListItem[]) {
 
   function updateMarkerYs() {
     const nextYs = items.flatMap(({ kind }, index) =>
-      kind === 'today' ? [] : (getRowCenter(index) ?? []),
+      kind === 'start' || kind === 'checkpoint' ? (getRowCenter(index) ?? []) : [],
     );
     setMarkerYs((currentYs) => (shallow(currentYs, nextYs) ? currentYs : nextYs));
   }
