@@ -1,0 +1,38 @@
+import { buildPlanRequest } from '@starwend/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { ActiveDraftProvider } from '../../src/components/goal-form/ActiveDraftProvider';
+import { PlanAssist } from '../../src/components/planner/PlanAssist';
+import { Button } from '../../src/components/ui/Button';
+import { MessageState } from '../../src/components/ui/MessageState';
+import { Screen } from '../../src/components/ui/Screen';
+import { useDraft } from '../../src/hooks/useDraft';
+import { navigateBack } from '../../src/lib/navigation';
+import { useDeviceCalendar } from '../../src/providers/CalendarProvider';
+
+function DraftPlanAssist() {
+  const { languageTag } = useDeviceCalendar();
+  const request = useDraft((draft) => buildPlanRequest(draft, languageTag));
+  if (request) return <PlanAssist request={request} />;
+
+  // The form validates before it opens this screen, but a link does not.
+  return (
+    <Screen>
+      <MessageState
+        icon={Pencil}
+        title="Describe your goal first"
+        message="Check its title, destination and dates, then ask for a plan."
+      >
+        <Button label="Back to your goal" onPress={navigateBack} />
+      </MessageState>
+    </Screen>
+  );
+}
+
+export default function PlanAssistScreen() {
+  return (
+    <ActiveDraftProvider>
+      <DraftPlanAssist />
+    </ActiveDraftProvider>
+  );
+}

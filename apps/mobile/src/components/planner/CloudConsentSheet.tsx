@@ -1,0 +1,61 @@
+import Eye from 'lucide-react-native/icons/eye';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+
+import { CloudSheet } from './CloudSheet';
+import { useSetCloudConsent } from '../../hooks/useSettings';
+import { colors, goalColors } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ListGroup } from '../ui/ListGroup';
+import { RowContent } from '../ui/RowContent';
+
+export interface CloudConsentSheetProps {
+  onCancel: () => void;
+}
+
+/** Explains cloud AI and offers to turn it on. Turning it on sends nothing. */
+export function CloudConsentSheet({ onCancel }: CloudConsentSheetProps) {
+  const setCloudConsent = useSetCloudConsent();
+
+  // The main button is not in the bottom row, so that a double tap cannot hit the next sheet's Send.
+  const footer = (
+    <>
+      <Button
+        label="Turn on cloud AI"
+        isBusy={setCloudConsent.isPending}
+        onPress={() => setCloudConsent.mutate(true)}
+      />
+      <Button label="Not now" variant="plain" onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <CloudSheet label="Plan with cloud AI?" footer={footer} onClose={onCancel}>
+      <AppText color={colors.textMuted}>
+        Starwend’s server passes this goal’s title, destination, dates and rhythm to an AI model,
+        which drafts a plan in your language.
+      </AppText>
+      <ListGroup footnote="You can turn it off any time in Settings.">
+        <RowContent
+          icon={Eye}
+          iconColor={colors.info}
+          title="You see it first"
+          subtitle="Nothing is sent until you tap Send"
+        />
+        <RowContent
+          icon={ShieldCheck}
+          iconColor={colors.success}
+          title="Your journal stays here"
+          subtitle="Notes and photos are never sent"
+        />
+        <RowContent
+          icon={UserRoundX}
+          iconColor={goalColors.violet}
+          title="No name, account or ID"
+          subtitle="Our server keeps no copy of your goal"
+        />
+      </ListGroup>
+    </CloudSheet>
+  );
+}
