@@ -21,7 +21,7 @@ import { useServices } from '../providers/services';
 
 const DRAFT_ERROR = "Couldn't keep a draft of this. Your phone may be out of space.";
 const IMPORT_ERRORS: Partial<Record<PhotoImportFailure, string>> = {
-  unreadable: "A photo couldn't be read, so it was left out. Try another one.",
+  unreadable: "A photo couldn't be read, so it was left out.",
   diskFull: 'Your phone is out of space for photos. Free some up, then try again.',
 };
 

@@ -16,7 +16,6 @@ export interface EntryEditorState {
 
 export interface EntryDraft extends EntryTarget, EntryContent {
   id: string;
-  checkpointTitle: string;
 }
 
 function getDraftId({ checkpointId, entryId }: EntryTarget): string {
@@ -107,7 +106,7 @@ export function discardEntryDraft(
 export function listEntryDrafts({ database }: Pick<Services, 'database'>): Promise<EntryDraft[]> {
   return database.runQuery((session) =>
     session
-      .select({ ...getTableColumns(journalDraftTable), checkpointTitle: checkpointTable.title })
+      .select(getTableColumns(journalDraftTable))
       .from(journalDraftTable)
       .innerJoin(checkpointTable, eq(checkpointTable.id, journalDraftTable.checkpointId))
       .innerJoin(goalTable, eq(goalTable.id, checkpointTable.goalId))

@@ -59,7 +59,9 @@ export function getEntryContentError(content: EntryContent): string | undefined 
 }
 
 export function isSameEntryContent(left: EntryContent, right: EntryContent): boolean {
-  return left.text === right.text && left.photoPaths.join() === right.photoPaths.join();
+  return (
+    left.text.trim() === right.text.trim() && left.photoPaths.join() === right.photoPaths.join()
+  );
 }
 
 export function isPhotoPath(path: string): boolean {

@@ -11,7 +11,7 @@ export function PhotoAccessDialog({ onClose }: PhotoAccessDialogProps) {
   return (
     <ConfirmDialog
       title="Photo access is off"
-      message="To add photo stamps, let Starwend use your photos in your phone's settings. They never leave your phone, and your note will be waiting here."
+      message="To add photo stamps, let Starwend use your photos in your phone's settings. Your note will be waiting here."
       confirmLabel="Open settings"
       confirmVariant="primary"
       cancelLabel="Not now"

@@ -33,7 +33,7 @@ export const JournalResults = memo(function JournalResults({ searchQuery }: Jour
   const pages = useJournalPages(searchQuery);
   const { data: drafts = [] } = useEntryDrafts();
   const isEmpty = pages.data?.length === 0;
-  const hasNoMatch = isEmpty && (searchQuery !== '' || pages.isPlaceholderData);
+  const hasNoMatch = isEmpty && searchQuery !== '';
   useAnnouncement(hasNoMatch ? NO_MATCH_TITLE : undefined);
 
   function loadNextPage() {

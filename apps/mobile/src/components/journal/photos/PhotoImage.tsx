@@ -9,7 +9,7 @@ import { AppText } from '../../ui/AppText';
 
 export interface PhotoImageProps extends Pick<
   ImageProps,
-  'allowDownscaling' | 'contentFit' | 'onLoad'
+  'accessibilityLabel' | 'accessible' | 'allowDownscaling' | 'contentFit' | 'onLoad'
 > {
   /** Relative to the documents directory. */
   path: string;
@@ -29,7 +29,7 @@ export function PhotoImage({ path, ...imageProps }: PhotoImageProps) {
           variant="small"
           color={colors.textMuted}
           align="center"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
         >
           Photo missing
         </AppText>
@@ -53,5 +53,11 @@ export function PhotoImage({ path, ...imageProps }: PhotoImageProps) {
 
 const styles = StyleSheet.create({
   image: { flex: 1 },
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+  },
 });

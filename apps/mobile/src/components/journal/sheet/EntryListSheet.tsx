@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import { collapseTransition, CollapsibleEntryCard } from './CollapsibleEntryCard';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme';
 import { SheetFrame } from '../../ui/SheetFrame';
 import { EntryMenu } from '../EntryMenu';
@@ -20,8 +21,10 @@ export interface EntryListSheetProps {
   onClose: () => void;
 }
 
-const WINDOW_HEIGHT_FRACTION = 0.72;
-const MIN_HEIGHT = 560;
+const MAX_WINDOW_FRACTION = 0.8;
+/** Fits the header and one entry at font scale 1. A small phone gives it the whole window. */
+const READABLE_HEIGHT = 560;
+const HANDLE_HEIGHT = 28;
 
 /** The key stops a recycled cell from sliding across the list to its next position. */
 function EntryCell({ index, style, ...viewProps }: ViewProps & { index: number }) {
@@ -46,11 +49,16 @@ export function EntryListSheet({
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const [menuEntry, setMenuEntry] = useState<EntryWithPhotos | null>(null);
-  const height = Math.max(windowHeight * WINDOW_HEIGHT_FRACTION, MIN_HEIGHT * fontScale);
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const [listHeight, setListHeight] = useState(Infinity);
+
+  // The list needs a height before it can measure its rows, so the sheet starts tall and shrinks.
+  const maxHeight = Math.max(windowHeight * MAX_WINDOW_FRACTION, READABLE_HEIGHT * fontScale);
+  const contentHeight = HANDLE_HEIGHT + listHeight + (footer ? footerSize.height : 0);
 
   return (
     <>
-      <SheetFrame {...frameProps} snapPoints={[height]}>
+      <SheetFrame {...frameProps} snapPoints={[Math.min(contentHeight, maxHeight)]}>
         <FlashList
           data={entries}
           keyExtractor={({ id }) => id}
@@ -62,10 +70,16 @@ export function EntryListSheet({
           ListHeaderComponent={<View style={styles.header}>{header}</View>}
           // A new entry goes first, and must come into view instead of above it.
           maintainVisibleContentPosition={{ disabled: true }}
+          onContentSizeChange={(_width, height) => setListHeight(height)}
           contentContainerStyle={{ paddingBottom: footer ? 0 : bottomInset }}
         />
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+          <View
+            onLayout={handleFooterLayout}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+          >
+            {footer}
+          </View>
         ) : null}
       </SheetFrame>
       <EntryMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />

@@ -1,19 +1,15 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { PhotoControls } from './PhotoControls';
 import { usePhotoPager } from './usePhotoPager';
 import { usePhotoZoom } from './usePhotoZoom';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { navigateBack } from '../../../lib/navigation';
 import { spacing } from '../../../theme';
-import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { PhotoImage } from '../photos/PhotoImage';
@@ -54,44 +50,28 @@ export function PhotoViewer({ paths, initialIndex }: PhotoViewerProps) {
   }
 
   const controls = (
-    <View style={styles.controls}>
-      <IconButton
-        label="Previous photo"
-        icon={ChevronLeft}
-        disabled={index === 0}
-        onPress={() => showPhoto(index - 1)}
-      />
-      <IconButton
-        label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
-        icon={zoom.isZoomed ? ZoomOut : ZoomIn}
-        onPress={() => zoom.toggleZoom({ x: viewport.width / 2, y: viewport.height / 2 })}
-      />
-      <IconButton
-        label="Next photo"
-        icon={ChevronRight}
-        disabled={index === paths.length - 1}
-        onPress={() => showPhoto(index + 1)}
-      />
-    </View>
+    <PhotoControls
+      index={index}
+      photoCount={paths.length}
+      isZoomed={zoom.isZoomed}
+      onShowPhoto={showPhoto}
+      onToggleZoom={() => zoom.toggleZoom({ x: viewport.width / 2, y: viewport.height / 2 })}
+    />
   );
 
   return (
     <Screen background={false} footer={controls}>
       <ScreenHeader title={title} exit="close" />
       <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={title}
-          onLayout={handleViewportLayout}
-          style={styles.viewport}
-        >
+        <View collapsable={false} onLayout={handleViewportLayout} style={styles.viewport}>
           <Animated.View style={[styles.viewport, zoom.style]}>
             <Animated.View style={[styles.pages, pager.style]}>
               {paths.map((path, pageIndex) => (
-                <View key={pageIndex} style={{ width }}>
+                <View key={pageIndex} aria-hidden={pageIndex !== index} style={{ width }}>
                   <PhotoImage
                     path={path}
+                    accessible
+                    accessibilityLabel={title}
                     contentFit="contain"
                     allowDownscaling={false}
                     onLoad={({ source }) =>
@@ -114,5 +94,4 @@ export function PhotoViewer({ paths, initialIndex }: PhotoViewerProps) {
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   pages: { flex: 1, flexDirection: 'row', alignSelf: 'flex-start', gap: PAGE_GAP },
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
 });

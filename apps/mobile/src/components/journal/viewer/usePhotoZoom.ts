@@ -14,6 +14,8 @@ import {
 import { motion, sizes } from '../../../theme';
 
 const ZOOM_IN_FACTOR = 2.5;
+/** A zoom that is too small to notice would disable paging for no visible reason. */
+const MIN_ZOOMED_SCALE = 1.1;
 const MOMENTUM_SECONDS = 0.12;
 const TIMING = { duration: motion.slowMs, easing: Easing.out(Easing.cubic) };
 
@@ -41,7 +43,8 @@ export function usePhotoZoom(bounds: ZoomBounds) {
       transform.set(scalePhoto(transform.get(), scaleChange, { x: focalX, y: focalY }, bounds));
     })
     .onEnd(() => {
-      scheduleOnRN(setIsZoomed, transform.get().scale > 1);
+      if (transform.get().scale < MIN_ZOOMED_SCALE) scheduleOnRN(zoomOut);
+      else scheduleOnRN(setIsZoomed, true);
     });
 
   const pan = Gesture.Pan()
