@@ -74,3 +74,16 @@ test('checkpoint reminders after a failed read', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Plant a goal' })).toBeVisible();
   await saveScreenshot(page, 'settings-reminders-empty');
 });
+
+test('reminder offer', async ({ page }) => {
+  const size = { goalCount: 1, checkpointsPerGoal: 2, entryCount: 0 };
+  await openPreview(page, { data: createSampleData(size, TODAY) });
+  await tapButton(page, /^Run a half marathon,/);
+  await page.getByRole('button', { name: 'Remind me' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'reminder-offer');
+
+  await setPreviewState(page, { notificationPermission: 'denied' });
+  await tapButton(page, 'Remind me');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await saveScreenshot(page, 'reminder-offer-denied');
+});

@@ -1,10 +1,8 @@
-import { sendIntent } from 'expo-linking';
-
 import { systemSettings } from '../../src/device/system-settings';
 
-jest.mock('expo-linking');
-
 it("opens Android's exact-alarm page with its intent", async () => {
+  const sendIntent = jest.spyOn(jest.requireMock('expo-linking'), 'sendIntent').mockResolvedValue();
+
   await systemSettings.openExactAlarmSettings();
 
   expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');

@@ -106,7 +106,7 @@ describe('deleting all data', () => {
 
     await openConfirmation();
 
-    expect(screen.getByText(/1 goal, 1 journal entry and 2 photos/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 goal, 1 journal entry, 2 photos/)).toBeOnTheScreen();
   });
 
   it('deletes nothing when it is cancelled', async () => {

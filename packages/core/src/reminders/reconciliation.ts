@@ -11,7 +11,7 @@ export type ReminderServices = Pick<
 >;
 
 export interface ReconciliationOptions {
-  /** Schedules upcoming reminders again even if they are unchanged, as a new alarm type needs. */
+  /** Also replaces unchanged upcoming reminders, so that Android can make their alarms exact. */
   shouldReschedule?: boolean;
 }
 

@@ -30,7 +30,7 @@ export async function deleteAllData(
     reconcileReminders(services).finally(() => notifier.dismissAllNotifications()),
     fileStore.clearCache(),
     assertNoPhotoFiles(),
-    // secure_delete misses the copies that a page split leaves behind. VACUUM rewrites the file.
+    // secure_delete zeroes the freed pages. VACUUM also rewrites the others and shrinks the file.
     database.runQuery((session) => session.run(sql`vacuum`)),
   ];
   await Promise.allSettled(steps);

@@ -61,7 +61,9 @@ export function ReminderOfferCard({ goal, style }: ReminderOfferCardProps) {
         title="Want a gentle nudge?"
         titleVariant="heading"
         subtitle={
-          isDenied ? NOTIFICATIONS_OFF_MESSAGE : 'The day before each checkpoint, and on the day.'
+          isDenied
+            ? NOTIFICATIONS_OFF_MESSAGE
+            : 'A reminder the day before each checkpoint, and on the day.'
         }
         icon={BellRing}
       />

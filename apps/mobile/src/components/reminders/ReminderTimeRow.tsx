@@ -11,7 +11,7 @@ export interface ReminderTimeRowProps {
 }
 
 const sheetHeaders = {
-  dailyTime: { title: 'Daily reminder', subtitle: 'Every day, while you have an active goal.' },
+  dailyTime: { title: 'Daily reminder', subtitle: 'Every day, while a goal is active.' },
   checkpointReminderTime: {
     title: 'Checkpoint reminders',
     subtitle: 'The day before, and on the day.',

@@ -11,15 +11,21 @@ export interface DeleteAllDataDialogProps {
   onClose: () => void;
 }
 
-function formatCounts({ goalCount, entryCount, photoCount }: DataCounts): string {
-  const entries = formatCount(entryCount, 'journal entry', 'journal entries');
-  return `${formatCount(goalCount, 'goal')}, ${entries} and ${formatCount(photoCount, 'photo')}`;
+function formatLosses({ goalCount, entryCount, photoCount }: DataCounts): string {
+  return [
+    goalCount > 0 && formatCount(goalCount, 'goal'),
+    entryCount > 0 && formatCount(entryCount, 'journal entry', 'journal entries'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+    'your reminders and your settings',
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function DeleteAllDataDialog({ onClose }: DeleteAllDataDialogProps) {
   const deleteAllData = useDeleteAllData();
   const { data: counts } = useDataCounts();
-  const subject = counts ? formatCounts(counts) : 'your goals, journal entries and photos';
+  const losses = counts ? formatLosses(counts) : 'your goals, journal, photos and settings';
 
   function confirmDeletion() {
     deleteAllData.mutate(undefined, {
@@ -34,7 +40,7 @@ export function DeleteAllDataDialog({ onClose }: DeleteAllDataDialogProps) {
   return (
     <ConfirmDialog
       title="Erase all data?"
-      message={`This erases ${subject} from Starwend, along with every reminder and setting. It can't be undone. Backups you've saved are kept.`}
+      message={`This erases ${losses} from Starwend. It can't be undone. Backups you've saved are kept.`}
       confirmLabel="Erase"
       isBusy={deleteAllData.isPending || deleteAllData.isSuccess}
       onConfirm={confirmDeletion}
