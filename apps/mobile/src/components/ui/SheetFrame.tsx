@@ -19,6 +19,8 @@ export interface SheetFrameProps
   snapPoints?: (string | number)[];
 }
 
+export const SHEET_HANDLE_HEIGHT = 28;
+
 // The library's own handle and background are focusable, but a screen reader cannot operate them.
 function SheetHandle() {
   return <View style={styles.handle} />;
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 36,
     height: spacing.xs,
-    marginVertical: spacing.md,
+    marginVertical: (SHEET_HANDLE_HEIGHT - spacing.xs) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.track,
   },
