@@ -1,13 +1,19 @@
 import type { Goal } from '@starwend/core';
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { DraggableGoalCard } from './DraggableGoalCard';
 import { GoalCard } from './GoalCard';
+import { useDropHandlers } from './useDropHandlers';
 import { useListPadding } from './useListPadding';
 import { useReorderGoals } from '../../hooks/useGoals';
 import { announceMessage } from '../../lib/announce';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
 
 export interface ActiveGoalListProps {
   goals: Goal[];
@@ -32,10 +38,12 @@ export function ActiveGoalList({ goals }: ActiveGoalListProps) {
     );
   }
 
+  const { keyVersion, ...dropHandlers } = useDropHandlers(moveGoal);
+
   return (
     <ReorderableList
       data={goals}
-      keyExtractor={({ id }) => id}
+      keyExtractor={({ id }) => `${id}-${keyVersion}`}
       renderItem={({ item, index }) =>
         goals.length === 1 ? (
           <GoalCard goal={item} />
@@ -49,10 +57,20 @@ export function ActiveGoalList({ goals }: ActiveGoalListProps) {
           />
         )
       }
+      ListFooterComponent={
+        <Button
+          label="Browse templates"
+          icon={Compass}
+          variant="muted"
+          size="compact"
+          onPress={() => router.navigate('/templates')}
+          style={styles.footer}
+        />
+      }
       panGesture={listGesture}
       cellAnimations={CELL_ANIMATIONS}
       shouldUpdateActiveItem
-      onReorder={({ from, to }) => moveGoal(from, to)}
+      {...dropHandlers}
       initialNumToRender={5}
       windowSize={5}
       indicatorStyle="white"
@@ -60,3 +78,7 @@ export function ActiveGoalList({ goals }: ActiveGoalListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignSelf: 'center', marginTop: spacing.md },
+});

@@ -1,5 +1,5 @@
 import { getGoalProgress, type Goal } from '@starwend/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProgressRing } from './ProgressRing';
 import { navigateToGoal } from '../../lib/navigation';
@@ -14,8 +14,12 @@ export interface GoalCardProps extends Omit<PressableScaleProps, 'label' | 'chil
   goal: Goal;
 }
 
+/** Above this font scale, the next checkpoint's date takes a line of its own. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 export function GoalCard({ goal, style, ...pressableProps }: GoalCardProps) {
   const formatters = useDateFormatters();
+  const isDateInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const progress = getGoalProgress(goal, useToday());
   const { doneCount, totalCount, nextCheckpoint } = progress;
   const status = getStatusDisplay(goal, progress, formatters);
@@ -44,13 +48,18 @@ export function GoalCard({ goal, style, ...pressableProps }: GoalCardProps) {
         <AppText variant="heading" numberOfLines={2}>
           {goal.title}
         </AppText>
-        <View style={styles.detail}>
-          <AppText variant="small" color={colors.textMuted} numberOfLines={1} style={styles.shrink}>
+        <View style={isDateInline && styles.inlineDetail}>
+          <AppText
+            variant="small"
+            color={colors.textMuted}
+            numberOfLines={1}
+            style={styles.detailTitle}
+          >
             {detail?.title ?? detailLabel}
           </AppText>
           {detail && (
-            <AppText variant="small" color={colors.textMuted}>
-              {` · ${detail.date}`}
+            <AppText variant="small" color={colors.textMuted} style={styles.detailDate}>
+              {isDateInline ? ` · ${detail.date}` : detail.date}
             </AppText>
           )}
         </View>
@@ -71,6 +80,7 @@ const styles = StyleSheet.create({
   },
   accentBar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
   text: { flex: 1 },
-  detail: { flexDirection: 'row' },
-  shrink: { flexShrink: 1 },
+  inlineDetail: { flexDirection: 'row' },
+  detailTitle: { flexShrink: 1 },
+  detailDate: { flexShrink: 0 },
 });

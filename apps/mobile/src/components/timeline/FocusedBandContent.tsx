@@ -1,5 +1,4 @@
 import { computeBandLayout, type Checkpoint } from '@starwend/core';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,7 +6,7 @@ import { MAX_FONT_SCALE } from './band-metrics';
 import { NextCheckpointLabel } from './NextCheckpointLabel';
 import type { TimeProjection } from './time-projection';
 import type { Band } from './useBands';
-import { applyOpacity, colors, goalColors, spacing } from '../../theme';
+import { goalColors, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 
 export interface FocusedBandContentProps {
@@ -15,9 +14,6 @@ export interface FocusedBandContentProps {
   nextCheckpoint: Checkpoint | undefined;
   projection: TimeProjection;
 }
-
-const EDGE_COLOR = applyOpacity(colors.mistViolet, 0);
-const GRADIENT_COLORS = [EDGE_COLOR, applyOpacity(colors.mistViolet, 0.12), EDGE_COLOR] as const;
 
 export function FocusedBandContent({ band, nextCheckpoint, projection }: FocusedBandContentProps) {
   const { goal, pathArea } = band;
@@ -29,7 +25,6 @@ export function FocusedBandContent({ band, nextCheckpoint, projection }: Focused
 
   return (
     <Animated.View style={[styles.content, fadeStyle]}>
-      <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />
       <AppText variant="overline" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         In focus
       </AppText>

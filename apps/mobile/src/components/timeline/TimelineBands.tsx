@@ -7,8 +7,10 @@ import { shallow } from 'zustand/shallow';
 
 import { BandDrawing } from './BandDrawing';
 import { BandList, type BandListProps, type RowOffsets } from './BandList';
+import { FocusHighlight } from './FocusHighlight';
 import { TimelineGrid } from './TimelineGrid';
 import { useToday } from '../../providers/CalendarProvider';
+import { colors, sizes } from '../../theme';
 
 export interface TimelineBandsProps extends Omit<BandListProps, 'scrollY' | 'onRowsLayout'> {
   ticks: AxisTicks;
@@ -26,9 +28,17 @@ export function TimelineBands({ ticks, height, ...listProps }: TimelineBandsProp
     setRowOffsets((current) => (shallow(current, offsets) ? current : offsets));
   }, []);
 
+  const rows = [...rowOffsets].flatMap(([index, top]) => {
+    const band = bands[index];
+    return band ? { band, top, scrollY } : [];
+  });
+  const focusedRow = rows.find(({ band }) => band.isFocused);
+  const isScrollable = bands.reduce((sum, band) => sum + band.height, 0) > height;
+
   return (
     <View style={{ height }}>
       <View aria-hidden style={styles.canvasFrame}>
+        {focusedRow && <FocusHighlight {...focusedRow} />}
         <Canvas style={{ width: projection.width, height }}>
           <TimelineGrid
             ticks={ticks}
@@ -36,28 +46,18 @@ export function TimelineBands({ ticks, height, ...listProps }: TimelineBandsProp
             projection={projection}
             height={height}
           />
-          {[...rowOffsets].map(([index, top]) => {
-            const band = bands[index];
-            return (
-              band && (
-                <BandDrawing
-                  key={band.goal.id}
-                  band={band}
-                  top={top}
-                  scrollY={scrollY}
-                  projection={projection}
-                  today={today}
-                />
-              )
-            );
-          })}
+          {rows.map((row) => (
+            <BandDrawing key={row.band.goal.id} {...row} projection={projection} today={today} />
+          ))}
         </Canvas>
       </View>
       <BandList {...listProps} scrollY={scrollY} onRowsLayout={handleRowsLayout} />
+      {isScrollable && <View style={styles.divider} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvasFrame: { position: 'absolute', pointerEvents: 'none' },
+  canvasFrame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  divider: { height: sizes.border, backgroundColor: colors.border },
 });

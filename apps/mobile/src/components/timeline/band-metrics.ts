@@ -23,7 +23,7 @@ export interface TimelineMetrics {
 }
 
 const REGULAR_PATH_HEIGHT = 24;
-const FOCUSED_PATH_HEIGHT = { min: 28, preferred: 64, max: 150 };
+const FOCUSED_PATH_HEIGHT = { min: 28, preferred: 44, max: 150 };
 
 /** The header, the axis, the segments and the system's bars, at font scale 1. */
 const RESERVED_HEIGHT = 240;
@@ -48,9 +48,14 @@ export function computeTimelineMetrics(
   const textHeight = focusedTop + Math.round(2 * small.lineHeight * textScale) + spacing.md;
   const { min, preferred, max } = FOCUSED_PATH_HEIGHT;
   const spareHeight = Math.round(availableHeight - textHeight);
-  // The focused band takes what the others leave. On a short screen, the next title stays in view.
-  const minPathHeight = clamp(spareHeight - regularTop, min, preferred);
-  const pathHeight = clamp(spareHeight - otherBandsHeight, minPathHeight, max);
+  const isScrollable = spareHeight - otherBandsHeight < preferred && goalCount > 1;
+  // The focused band takes what the others leave. A list that scrolls ends just below a title.
+  const pathBudget = spareHeight - (regularTop - spacing.sm);
+  const visibleBandCount = Math.max(0, Math.floor((pathBudget - preferred) / regularHeight));
+  const remainingHeight = isScrollable
+    ? pathBudget - visibleBandCount * regularHeight
+    : spareHeight - otherBandsHeight;
+  const pathHeight = clamp(remainingHeight, min, max);
   const focusedHeight = textHeight + pathHeight;
 
   return {

@@ -7,10 +7,10 @@ import type { TimeViewport } from './useTimeViewport';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
 
 /** Ticks extend this many screen widths to each side of the anchor day. */
-const WINDOW_RADIUS = 4;
+const WINDOW_RADIUS = 3;
 
 /** The anchor day moves once the viewport's center is this many screen widths from it. */
-const MAX_ANCHOR_DISTANCE = 3;
+const MAX_ANCHOR_DISTANCE = 2;
 
 /** Returns the ticks near the viewport, so that their number is the same for any length of axis. */
 export function useAxisTicks({ projection, zoomStep, initialDay }: TimeViewport): AxisTicks {
