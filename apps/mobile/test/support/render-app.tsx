@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, cleanup, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -14,6 +14,7 @@ const ROUTES_DIRECTORY = path.join(__dirname, '../../app');
 /** A query that depends on another needs one more timer tick. No screen chains more than this. */
 const MAX_UPDATE_DEPTH = 6;
 
+let isAppRunning = false;
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 /** Advances the fake timers and applies the resulting updates. */
@@ -32,8 +33,19 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
   await flushUpdates();
 }
 
+/** Reanimated unregisters its callbacks on timers, which must run before a launch resets them. */
+async function closeApp(): Promise<void> {
+  if (!isAppRunning) return;
+  isAppRunning = false;
+  cleanup();
+  await flushUpdates();
+}
+
+afterEach(closeApp);
+
 /** Starts the app's real routes on `services` and waits for the first screen. */
 export async function launchApp(services: TestServices, url = '/'): Promise<void> {
+  isAppRunning = true;
   dismissToast();
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
@@ -52,7 +64,7 @@ export async function launchApp(services: TestServices, url = '/'): Promise<void
 
 /** Kills the app and launches it again on the same storage. */
 export async function restartApp(services: TestServices, url?: string): Promise<void> {
-  screen.unmount();
+  await closeApp();
   await launchApp(services, url);
 }
 
