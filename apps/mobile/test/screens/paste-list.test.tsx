@@ -14,7 +14,7 @@ describe('pasting a list', () => {
   it('adds the lines to the goal form', async () => {
     await previewList('- [ ] Buy shoes\r\n\r\n2. 5 km run (2025-01-21)\r\n• Race day');
 
-    await pressButton('Add 3 checkpoints');
+    await pressButton('Add to goal');
 
     expect(screen.getByRole('heading', { name: 'New goal' })).toBeOnTheScreen();
     expect(getRowTitles()).toEqual(['Buy shoes', '5 km run', 'Race day']);
@@ -38,7 +38,7 @@ describe('pasting a list', () => {
   it('adds nothing while a line is flagged', async () => {
     await previewList('Run\nRace 2025-02-30');
 
-    await pressButton('Add 2 checkpoints');
+    await pressButton('Add to goal');
 
     expect(
       screen.getByRole('alert', { name: /2025-02-30 isn't on the calendar/ }),
@@ -57,7 +57,7 @@ describe('pasting a list', () => {
     await previewList('Task\tDue\nRun\t2025-02-01');
 
     await pressButton('Remove checkpoint 1');
-    await pressButton('Add 1 checkpoint');
+    await pressButton('Add to goal');
 
     expect(getRowTitles()).toEqual(['Run']);
   });

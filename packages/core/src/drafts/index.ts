@@ -5,7 +5,16 @@ export { generateCheckpointDates } from './generator';
 export * from './history';
 export { parseCheckpointList, type ListItem } from './list-parser';
 export * from './list-review';
-export * from './replacement';
+export {
+  applyPlan,
+  countReplacedCustomTitles,
+  countRhythmCheckpoints,
+  findRhythmWithinLimit,
+  generateDraftCheckpoints,
+  getKeptCheckpoints,
+  getReplacementCapacity,
+  isRhythmWithinLimit,
+} from './replacement';
 export * from './rescale';
 export * from './storage';
 export * from './validation';

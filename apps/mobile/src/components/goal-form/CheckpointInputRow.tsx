@@ -2,7 +2,7 @@ import { countCharacters, MAX_TITLE_LENGTH } from '@starwend/core';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { joinLines } from './join-lines';
 import { formatNumber } from '../../lib/formatters';
@@ -27,6 +27,9 @@ export interface CheckpointInputRowProps extends PropsWithChildren {
 
 const POSITION_WIDTH = 36;
 
+/** Above this font scale, the date moves below the title to leave room for whole words. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 /** A checkpoint that is edited in place. `children` is its date. */
 export function CheckpointInputRow({
   position,
@@ -39,6 +42,7 @@ export function CheckpointInputRow({
   children,
 }: CheckpointInputRowProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const characterCount = countCharacters(title);
 
   return (
@@ -51,19 +55,21 @@ export function CheckpointInputRow({
             </AppText>
           )}
         </View>
-        <AppTextInput
-          {...inputProps}
-          label={`Checkpoint ${position} title`}
-          placeholder="Name this step"
-          multiline
-          scrollEnabled={false}
-          value={title}
-          onChangeText={(text) => onChangeTitle(joinLines(text))}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={styles.input}
-        />
-        <View style={styles.date}>{children}</View>
+        <View style={[styles.fields, isInline && styles.row]}>
+          <AppTextInput
+            {...inputProps}
+            label={`Checkpoint ${position} title`}
+            placeholder="Name this step"
+            multiline
+            scrollEnabled={false}
+            value={title}
+            onChangeText={(text) => onChangeTitle(joinLines(text))}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[styles.input, isInline ? styles.inlineInput : styles.stackedInput]}
+          />
+          <View style={isInline ? styles.inlineDate : styles.stackedDate}>{children}</View>
+        </View>
         {onRemove ? (
           <IconButton
             label={`Remove checkpoint ${position}`}
@@ -95,14 +101,17 @@ const styles = StyleSheet.create({
   focused: { backgroundColor: colors.surfaceRaised },
   row: { flexDirection: 'row', alignItems: 'center' },
   position: { minWidth: POSITION_WIDTH, alignItems: 'center', paddingHorizontal: spacing.xs },
+  fields: { flex: 1 },
   input: {
     ...typography.body,
-    flex: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
     paddingVertical: spacing.md + sizes.border,
   },
-  date: { maxWidth: '30%', marginLeft: spacing.sm },
+  inlineInput: { flex: 1 },
+  inlineDate: { maxWidth: '38%', marginLeft: spacing.sm },
+  stackedInput: { paddingBottom: 0 },
+  stackedDate: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: sizes.touchTarget },
   lock: { width: sizes.touchTarget, alignItems: 'center' },
   error: {
     flexDirection: 'row',

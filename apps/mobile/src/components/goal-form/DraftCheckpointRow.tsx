@@ -54,7 +54,12 @@ export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProp
         marker={isDone ? <Sparkle size={sizes.iconSmall} color={color} fill={color} /> : undefined}
         title={title}
         error={error}
-        inputProps={{ ...inputProps, autoFocus: title === '', selectTextOnFocus: !hasCustomTitle }}
+        inputProps={{
+          ...inputProps,
+          // Only a row that was just added mounts without a title.
+          autoFocus: title === '',
+          selectTextOnFocus: title !== '' && !hasCustomTitle,
+        }}
         onChangeTitle={(text) => updateDraft((draft) => renameDraftCheckpoint(draft, id, text))}
         onRemove={isDone ? undefined : requestRemoval}
       >

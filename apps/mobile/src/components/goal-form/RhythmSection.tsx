@@ -43,7 +43,8 @@ function formatCountSummary(draft: GoalDraft, today: CalendarDate): string {
   if (!hasValidDates(draft)) return '';
   const count = countRhythmCheckpoints(draft, today);
   const matchesList = draft.isListUntouched || count === draft.checkpoints.length;
-  return ` · ${formatCount(count, 'checkpoint')}${matchesList ? '' : ' if you generate them'}`;
+  const countText = formatCount(count, 'checkpoint').replace(' ', '\u00a0');
+  return ` · ${countText}${matchesList ? '' : ' if you generate them'}`;
 }
 
 export function RhythmSection() {

@@ -58,7 +58,7 @@ export function TemplateCard({ template, color, width, onPress }: TemplateCardPr
       <View style={styles.text}>
         <AppText variant="heading">{template.title}</AppText>
         <AppText variant="small" color={colors.textMuted}>
-          {details.join(' · ')}
+          {details.map((detail) => detail.replace(' ', '\u00a0')).join(' · ')}
         </AppText>
       </View>
     </PressableScale>

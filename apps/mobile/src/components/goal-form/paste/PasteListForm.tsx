@@ -70,11 +70,7 @@ export function PasteListForm() {
       )}
       <ButtonRow>
         <Button label="Edit text" variant="secondary" onPress={() => setStep('input')} />
-        <Button
-          label={`Add ${formatCount(items.length, 'checkpoint')}`}
-          isBusy={isExiting}
-          onPress={addItems}
-        />
+        <Button label="Add to goal" isBusy={isExiting} onPress={addItems} />
       </ButtonRow>
     </>
   ) : (
