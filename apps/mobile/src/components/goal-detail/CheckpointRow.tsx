@@ -47,7 +47,7 @@ function useRowText({ checkpoint, color, isNext }: CheckpointRowProps) {
   return {
     label: `${labelPrefix}, not lit`,
     caption: isNext || dueDate === today ? relativeDate : shortDate,
-    captionColor: colors.textMuted,
+    captionColor: isNext ? colors.text : colors.textMuted,
   };
 }
 
@@ -62,37 +62,36 @@ export const CheckpointRow = memo(function CheckpointRow(props: CheckpointRowPro
       onPress={() => onPress(checkpoint.id)}
       style={[styles.row, { paddingLeft: laneWidth }]}
     >
-      <View style={styles.text}>
-        <AppText variant="heading">{checkpoint.title}</AppText>
-        <View style={styles.captionRow}>
-          <AppText variant="small" color={captionColor}>
+      <AppText variant="heading">{checkpoint.title}</AppText>
+      <View style={styles.captionRow}>
+        <View style={styles.iconLabel}>
+          <AppText variant="small" color={captionColor} style={styles.caption}>
             {caption}
           </AppText>
-          {entryCount > 0 && (
-            <View style={styles.entryMark}>
-              <NotebookPen size={sizes.iconSmall} color={colors.textMuted} />
-              <AppText variant="small" color={colors.textMuted}>
-                {formatNumber(entryCount)}
-              </AppText>
-            </View>
-          )}
+          {isNext && <ChevronRight size={sizes.iconSmall} color={captionColor} />}
         </View>
+        {entryCount > 0 && (
+          <View style={styles.iconLabel}>
+            <NotebookPen size={sizes.iconSmall} color={colors.textMuted} />
+            <AppText variant="small" color={colors.textMuted}>
+              {formatNumber(entryCount)}
+            </AppText>
+          </View>
+        )}
       </View>
-      {isNext && <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />}
     </PressableScale>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'center',
+    gap: spacing.xxs,
     minHeight: MIN_ROW_HEIGHT,
     paddingRight: spacing.gutter,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: spacing.xxs },
   captionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  entryMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flexShrink: 1 },
+  iconLabel: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
