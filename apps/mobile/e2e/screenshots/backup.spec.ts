@@ -17,17 +17,22 @@ async function saveScreenshotWithHeading(page: Page, heading: string, name: stri
   await saveScreenshot(page, name);
 }
 
-/** Makes `method` of the file store hang after its first 13 calls. */
-async function stallFileStore(page: Page, method: 'readFile' | 'writeFile') {
-  await page.evaluate((name) => {
-    const { fileStore } = window.starwendPreview.services;
-    const original = fileStore[name];
-    let callCount = 0;
-    fileStore[name] = (...parameters) => {
-      callCount += 1;
-      return callCount > 13 ? new Promise(() => undefined) : original(...parameters);
-    };
-  }, method);
+/** Makes `method` of the file store hang on call number `callNumber`. */
+async function stallFileStore(page: Page, method: 'readFile' | 'writeFile', callNumber: number) {
+  await page.evaluate(
+    ([name, stalledCallNumber]) => {
+      const { fileStore } = window.starwendPreview.services;
+      const original = fileStore[name];
+      let callCount = 0;
+      fileStore[name] = (...parameters) => {
+        callCount += 1;
+        return callCount === stalledCallNumber
+          ? new Promise(() => undefined)
+          : original(...parameters);
+      };
+    },
+    [method, callNumber],
+  );
 }
 
 test('backing up', async ({ page }) => {
@@ -43,7 +48,7 @@ test('backing up', async ({ page }) => {
   await saveScreenshotWithHeading(page, "Couldn't save the backup", 'backup-failed');
 
   await setPreviewState(page, { databaseFault: 'none' });
-  await stallFileStore(page, 'readFile');
+  await stallFileStore(page, 'readFile', 14);
   await tapButton(page, 'Try again');
   await expect(page.getByText('Photo 14 of')).toBeVisible();
   await saveScreenshot(page, 'backup-progress');
@@ -108,8 +113,8 @@ test('restoring', async ({ page }) => {
   await chooseBackup(page, archive);
   await saveScreenshotWithHeading(page, 'Restore this backup?', 'restore-new-phone');
 
-  await stallFileStore(page, 'writeFile');
+  await stallFileStore(page, 'writeFile', 3);
   await tapButton(page, 'Restore');
-  await expect(page.getByText('Photo 14 of')).toBeVisible();
+  await expect(page.getByText('Photo 3 of 3')).toBeVisible();
   await saveScreenshot(page, 'restore-progress');
 });

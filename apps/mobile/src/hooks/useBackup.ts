@@ -24,7 +24,7 @@ export function useCreateBackup(): BackupTask {
       message:
         result.missingPhotoCount === 0
           ? 'Backup saved'
-          : `Backup saved, without ${formatCount(result.missingPhotoCount, 'photo')} missing from this phone`,
+          : `Backup saved. ${formatCount(result.missingPhotoCount, 'photo')} couldn't be found on this phone.`,
     });
   });
 }

@@ -100,7 +100,7 @@ describe('backing up', () => {
 
     await pressButton('Back up now');
 
-    expect(screen.getByText(/^Backup saved, without 3 photos/)).toBeOnTheScreen();
+    expect(screen.getByText(/3 photos couldn't be found/)).toBeOnTheScreen();
   });
 
   it('explains a full disk', async () => {

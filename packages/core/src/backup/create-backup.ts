@@ -26,7 +26,7 @@ type BackupServices = Pick<
   'clock' | 'createId' | 'database' | 'externalFiles' | 'fileStore' | 'keyValueStore'
 >;
 
-export interface BackupResult {
+interface BackupResult {
   /** The photos whose files were missing from the phone. Their entries are in the backup. */
   missingPhotoCount: number;
 }

@@ -113,6 +113,7 @@ export async function openBackup(
   services: Pick<Services, 'externalFiles' | 'fileStore'>,
   options: BackupTaskOptions = {},
 ): Promise<OpenedBackup | null> {
+  // Picking makes a temporary copy, which can fill the disk.
   const file = await services.externalFiles.pickArchive().catch(async (error: unknown) => {
     throw await explainWriteFailure(services.fileStore, error);
   });

@@ -66,21 +66,20 @@ async function parseItems<Item>(
   return items;
 }
 
-function collectUniqueIds(items: { id: string }[]): Set<string> {
+function assertUniqueIds(items: { id: string }[]): void {
   const ids = new Set<string>();
   for (const { id } of items) {
     if (ids.has(id)) throw new BackupError('invalidData', `id ${id} occurs twice`);
     ids.add(id);
   }
-  return ids;
 }
 
 function assertReferentialIntegrity({ goals, entries }: Manifest): void {
-  collectUniqueIds(goals);
-  collectUniqueIds(entries);
-  collectUniqueIds(entries.flatMap(({ photos }) => photos));
-  const checkpointIds = collectUniqueIds(goals.flatMap(({ checkpoints }) => checkpoints));
+  const checkpoints = goals.flatMap((goal) => goal.checkpoints);
+  const photos = entries.flatMap((entry) => entry.photos);
+  [goals, checkpoints, entries, photos].forEach(assertUniqueIds);
 
+  const checkpointIds = new Set(checkpoints.map(({ id }) => id));
   for (const { checkpointId } of entries) {
     if (!checkpointIds.has(checkpointId)) {
       throw new BackupError('invalidData', `No checkpoint has checkpointId ${checkpointId}`);

@@ -16,6 +16,7 @@ let timeSliceStartMs = 0;
 
 /** Lets touches and rendering run once a time slice is used up. Throws if the task is cancelled. */
 export async function yieldToEventLoop({ signal }: BackupTaskOptions = {}): Promise<void> {
+  // The difference is negative after the system clock has been set back.
   if (Math.abs(Date.now() - timeSliceStartMs) > TIME_SLICE_MS) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     timeSliceStartMs = Date.now();

@@ -10,7 +10,7 @@ import { readZipEntry } from './zip/entry';
 
 type RestoreServices = Pick<Services, 'createId' | 'database' | 'fileStore' | 'keyValueStore'>;
 
-export interface RestoreResult {
+interface RestoreResult {
   /** If false, the goals and the journal are restored and the preferences are unchanged. */
   arePreferencesRestored: boolean;
 }

@@ -15,7 +15,7 @@ export function BackupCard() {
 
   return (
     <>
-      <ListGroup footnote="You get one zip file, with a journal you can read without the app. It has no password, so keep it somewhere private and off this phone.">
+      <ListGroup footnote="One zip file, readable without the app or a password. Keep it somewhere private, off this phone.">
         <View style={styles.content}>
           <StoredCounts />
           <Button

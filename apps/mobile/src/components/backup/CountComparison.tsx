@@ -68,6 +68,6 @@ export function CountComparison({ storedCounts, backupCounts }: CountComparisonP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  label: { flex: 1 },
-  cell: { minWidth: '25%' },
+  label: { flexGrow: 1 },
+  cell: { flexBasis: '30%', flexShrink: 1 },
 });
