@@ -38,7 +38,6 @@ export function GoalForm({ title, store, children }: GoalFormProps) {
   useEffect(() => registerDraftStore(store), [store]);
 
   function showInvalidField(field: DraftField) {
-    store.setState({ isSubmitted: true });
     scrollViewRef.current?.scrollToAnchor(field);
     announceMessage('One of the fields needs a look first.');
   }

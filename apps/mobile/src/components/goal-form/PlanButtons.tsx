@@ -22,6 +22,7 @@ export function PlanButtons({ onGenerated, onInvalidField }: PlanButtonsProps) {
   }
 
   function openPlanner() {
+    store.setState({ isSubmitted: true });
     const invalidField = findInvalidGoalField(store.getState().draft);
     if (invalidField) onInvalidField(invalidField);
     else router.navigate('/draft/plan');

@@ -28,6 +28,7 @@ export function SaveControls({ onInvalidField }: SaveControlsProps) {
   const { mutate: saveDraft, isPending, isSuccess } = useSaveDraft();
 
   function submitDraft() {
+    store.setState({ isSubmitted: true });
     const { draft } = store.getState();
     const invalidField = findInvalidField(draft, today);
     if (invalidField) onInvalidField(invalidField);
