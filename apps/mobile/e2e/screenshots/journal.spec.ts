@@ -139,6 +139,18 @@ test('draft and missing photo', async ({ page }) => {
   await saveScreenshot(page, 'journal-draft-and-missing-photo');
 });
 
+test('archived goal', async ({ page }) => {
+  const goals = journal.goals.map((goal) => ({ ...goal, status: 'archived' as const }));
+  await openPreview(page, { url: SHEET_URL, data: { ...journal, goals } });
+  await expect(page.getByRole('heading', { name: 'Journal · 2' })).toBeVisible();
+  await saveScreenshot(page, 'journal-sheet-archived');
+
+  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 100, y: 10 } });
+  await tapButton(page, /^Race day,/);
+  await expect(page.getByText('No entries here')).toBeVisible();
+  await saveScreenshot(page, 'journal-sheet-archived-empty');
+});
+
 test('empty journal', async ({ page }) => {
   await openPreview(page, { url: '/journal' });
 

@@ -16,7 +16,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId, useRef, useState } from 'react';
 
 import { journalKeys, useJournalMutation } from './useJournal';
-import { showToast } from '../lib/toast-store';
+import { announceMessage } from '../lib/announce';
 import { useServices } from '../providers/services';
 
 const DRAFT_ERROR = "Couldn't keep a draft of this. Your phone may be out of space.";
@@ -94,7 +94,8 @@ export function useEntryEditor(
 
     isClosingRef.current = true;
     save.mutate(undefined, {
-      onSuccess: () => showToast({ message: 'Entry saved' }),
+      // A toast would cover the new entry at the bottom of the checkpoint's sheet.
+      onSuccess: () => announceMessage('Entry saved'),
       onError() {
         isClosingRef.current = false;
       },

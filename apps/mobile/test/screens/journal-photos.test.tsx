@@ -1,7 +1,8 @@
 import { listCheckpointEntries } from '@starwend/core';
 import { CHECKPOINT_ID } from '@starwend/core/test/journal-fixture';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   addPhotos,
@@ -10,10 +11,15 @@ import {
   renderSavedEntryEditor,
   SHEET_URL,
 } from '../support/journal';
-import { enterText, pressButton, renderApp, restartApp } from '../support/render-app';
+import { enterText, flushUpdates, pressButton, renderApp, restartApp } from '../support/render-app';
 
 function getThumbnails() {
   return screen.queryAllByRole('button', { name: /^Open photo/ });
+}
+
+async function performGesture(testId) {
+  act(() => fireGestureHandler(getByGestureTestId(testId)));
+  await flushUpdates();
 }
 
 describe('adding photos', () => {
@@ -164,6 +170,24 @@ describe('the photo viewer', () => {
     await pressButton('Next photo');
 
     expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
+  it('zooms in on a double tap', async () => {
+    await renderJournalSheet([{ photoCount: 1 }]);
+    await pressButton('Open photo 1 of 1');
+
+    await performGesture('photo-double-tap');
+
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+  });
+
+  it('closes on a downward fling', async () => {
+    await renderJournalSheet([{ photoCount: 1 }]);
+    await pressButton('Open photo 1 of 1');
+
+    await performGesture('photo-fling');
+
+    expect(screen.getByRole('heading', { name: 'Journal · 1' })).toBeOnTheScreen();
   });
 
   it('refuses a link to a file outside the photo directory', async () => {

@@ -1,8 +1,8 @@
 import type { EntryContent } from '@starwend/core';
 
 import { useDeleteEntry } from '../../hooks/useJournal';
+import { announceMessage } from '../../lib/announce';
 import { formatCount } from '../../lib/formatters';
-import { showToast } from '../../lib/toast-store';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 export interface DeleteEntryDialogProps {
@@ -27,7 +27,7 @@ export function DeleteEntryDialog({
   const deletion = useDeleteEntry();
 
   function handleSuccess() {
-    showToast({ message: 'Entry deleted' });
+    announceMessage('Entry deleted');
     onDeleted();
   }
 

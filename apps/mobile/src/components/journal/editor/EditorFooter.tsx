@@ -16,7 +16,7 @@ export interface EditorFooterProps {
   onSave: () => void;
 }
 
-/** It also holds the error and, while the keyboard covers the photos, a button that adds one. */
+/** Keeps the error and Save in view, and Add photo too while the keyboard covers the photos. */
 export function EditorFooter({
   error,
   canAddPhoto,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../../lib/formatters';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, typography } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { AppTextInput } from '../../ui/AppTextInput';
 import { getInputBoxStyle } from '../../ui/Field';
@@ -14,7 +14,7 @@ export interface NoteInputProps {
   onChangeText: (text: string) => void;
 }
 
-const MIN_INPUT_HEIGHT = 104;
+const MIN_INPUT_HEIGHT = typography.input.lineHeight * 3;
 
 export function NoteInput(inputProps: NoteInputProps) {
   const [isFocused, setIsFocused] = useState(false);

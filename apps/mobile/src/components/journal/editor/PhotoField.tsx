@@ -2,6 +2,7 @@ import { MAX_PHOTO_COUNT } from '@starwend/core';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -14,8 +15,11 @@ export interface PhotoFieldProps {
   onRemove: (path: string) => void;
 }
 
+const LIMIT_MESSAGE = 'An entry holds up to three photos.';
+
 export function PhotoField({ paths, isImporting, onAdd, onRemove }: PhotoFieldProps) {
   const isAtLimit = paths.length >= MAX_PHOTO_COUNT;
+  useAnnouncement(isAtLimit ? LIMIT_MESSAGE : undefined);
 
   return (
     <View style={styles.field}>
@@ -34,7 +38,7 @@ export function PhotoField({ paths, isImporting, onAdd, onRemove }: PhotoFieldPr
       />
       {isAtLimit && (
         <AppText variant="small" color={colors.textMuted} align="center">
-          An entry holds up to three photos.
+          {LIMIT_MESSAGE}
         </AppText>
       )}
     </View>
@@ -42,5 +46,5 @@ export function PhotoField({ paths, isImporting, onAdd, onRemove }: PhotoFieldPr
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.md },
+  field: { gap: spacing.sm + spacing.xxs },
 });

@@ -1,5 +1,5 @@
 import type { EntryWithGoal } from '@starwend/core';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteExcerpt } from './NoteExcerpt';
@@ -8,9 +8,9 @@ import { useDateFormatters } from '../../../providers/CalendarProvider';
 import { colors, goalColors, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { PressableScale } from '../../ui/PressableScale';
 import { summarizeEntry } from '../entry-summary';
+import { EntryMenuButton } from '../EntryMenuButton';
 import { PhotoThumbnails } from '../photos/PhotoThumbnails';
 
 export interface JournalEntryCardProps {
@@ -21,7 +21,12 @@ export interface JournalEntryCardProps {
 
 const LABEL_SUMMARY_LENGTH = 200;
 
-export function JournalEntryCard({ entry, searchQuery, onOpenMenu }: JournalEntryCardProps) {
+// Memoized, so that a page that loads during a scroll renders no card again.
+export const JournalEntryCard = memo(function JournalEntryCard({
+  entry,
+  searchQuery,
+  onOpenMenu,
+}: JournalEntryCardProps) {
   const { checkpointTitle, goalTitle } = entry;
   const timestamp = useDateFormatters().formatTimestamp(entry.createdAt);
   const isReadOnly = entry.goalStatus === 'archived';
@@ -51,18 +56,15 @@ export function JournalEntryCard({ entry, searchQuery, onOpenMenu }: JournalEntr
       </PressableScale>
       <PhotoThumbnails paths={entry.photoPaths} />
       {!isReadOnly && (
-        <View style={styles.menuButton}>
-          <IconButton
-            label={`Options for entry of ${timestamp}`}
-            icon={Ellipsis}
-            variant="plain"
-            onPress={() => onOpenMenu(entry)}
-          />
-        </View>
+        <EntryMenuButton
+          timestamp={timestamp}
+          onPress={() => onOpenMenu(entry)}
+          style={styles.menuButton}
+        />
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -40,6 +40,10 @@ export const JournalResults = memo(function JournalResults({ searchQuery }: Jour
     if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
   }
 
+  const nextPageError = pages.isFetchNextPageError && (
+    <RetryCard title="Couldn't load older entries" onRetry={loadNextPage} />
+  );
+
   if (pages.isPending) return <Skeleton blocks={SKELETON_BLOCKS} />;
   if (!pages.data || pages.isRefetchError) {
     return <ErrorState title="Couldn't load your journal" onRetry={() => void pages.refetch()} />;
@@ -72,11 +76,7 @@ export const JournalResults = memo(function JournalResults({ searchQuery }: Jour
     <JournalList
       entries={pages.data}
       searchQuery={searchQuery}
-      footer={
-        pages.isFetchNextPageError && (
-          <RetryCard title="Couldn't load older entries" onRetry={loadNextPage} />
-        )
-      }
+      footer={nextPageError}
       onEndReached={loadNextPage}
     />
   );

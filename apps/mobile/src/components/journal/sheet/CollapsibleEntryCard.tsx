@@ -1,7 +1,6 @@
 import type { EntryWithPhotos } from '@starwend/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -10,9 +9,9 @@ import { useDateFormatters } from '../../../providers/CalendarProvider';
 import { colors, motion, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { useCardStyle } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { PressableScale } from '../../ui/PressableScale';
 import { summarizeEntry } from '../entry-summary';
+import { EntryMenuButton } from '../EntryMenuButton';
 import { PhotoThumbnails } from '../photos/PhotoThumbnails';
 
 export interface CollapsibleEntryCardProps {
@@ -55,14 +54,11 @@ export function CollapsibleEntryCard({ entry, onOpenMenu }: CollapsibleEntryCard
         </View>
       )}
       {!entry.collapsed && onOpenMenu && (
-        <View style={styles.menuButton}>
-          <IconButton
-            label={`Options for entry of ${timestamp}`}
-            icon={Ellipsis}
-            variant="plain"
-            onPress={() => onOpenMenu(entry)}
-          />
-        </View>
+        <EntryMenuButton
+          timestamp={timestamp}
+          onPress={() => onOpenMenu(entry)}
+          style={styles.menuButton}
+        />
       )}
     </Animated.View>
   );

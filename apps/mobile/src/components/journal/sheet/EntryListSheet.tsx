@@ -9,7 +9,7 @@ import { collapseTransition, CollapsibleEntryCard } from './CollapsibleEntryCard
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme';
-import { SheetFrame } from '../../ui/SheetFrame';
+import { SHEET_HANDLE_HEIGHT, SheetFrame } from '../../ui/SheetFrame';
 import { EntryMenu } from '../EntryMenu';
 
 export interface EntryListSheetProps {
@@ -24,7 +24,6 @@ export interface EntryListSheetProps {
 const MAX_WINDOW_FRACTION = 0.8;
 /** Fits the header and one entry at font scale 1. A small phone gives it the whole window. */
 const READABLE_HEIGHT = 560;
-const HANDLE_HEIGHT = 28;
 
 /** The key stops a recycled cell from sliding across the list to its next position. */
 function EntryCell({ index, style, ...viewProps }: ViewProps & { index: number }) {
@@ -54,7 +53,7 @@ export function EntryListSheet({
 
   // The list needs a height before it can measure its rows, so the sheet starts tall and shrinks.
   const maxHeight = Math.max(windowHeight * MAX_WINDOW_FRACTION, READABLE_HEIGHT * fontScale);
-  const contentHeight = HANDLE_HEIGHT + listHeight + (footer ? footerSize.height : 0);
+  const contentHeight = SHEET_HANDLE_HEIGHT + listHeight + (footer ? footerSize.height : 0);
 
   return (
     <>

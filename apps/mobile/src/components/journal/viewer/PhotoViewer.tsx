@@ -35,6 +35,7 @@ export function PhotoViewer({ paths, initialIndex }: PhotoViewerProps) {
     onIndexChange: setIndex,
   });
   const closeGesture = Gesture.Fling()
+    .withTestId('photo-fling')
     .enabled(!zoom.isZoomed)
     .direction(Directions.DOWN)
     .runOnJS(true)

@@ -59,6 +59,7 @@ export function usePhotoZoom(bounds: ZoomBounds) {
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .maxDistance(sizes.touchTarget)
     .onStart(({ x, y }) => {
