@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, cleanup, screen, userEvent } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -37,7 +37,7 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
 async function closeApp(): Promise<void> {
   if (!isAppRunning) return;
   isAppRunning = false;
-  cleanup();
+  await cleanupAsync();
   await flushUpdates();
 }
 
