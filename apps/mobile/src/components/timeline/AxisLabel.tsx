@@ -59,11 +59,12 @@ export function AxisLabel({ tick, zoomStep, projection, textScale }: AxisLabelPr
     const markerGap = Math.max(startX - todayX, todayX - endX) - markerRadius;
     const gap = Math.min(markerGap, startX - minX, maxX - endX);
 
-    return { opacity: clamp(gap / FADE_DISTANCE, 0, 1), transform: [{ translateX: shift }] };
+    // Reanimated skips a style of unchanged numbers, but would apply a transform on every frame.
+    return { left: left + shift, opacity: clamp(gap / FADE_DISTANCE, 0, 1) };
   });
 
   return (
-    <Animated.View style={[styles.label, { left, width }, labelStyle]}>
+    <Animated.View style={[styles.label, { width }, labelStyle]}>
       <AppText
         variant="overline"
         color={tick.date.endsWith('-01-01') ? colors.text : colors.textMuted}
