@@ -13,8 +13,7 @@ import { useGoalMutation } from './useGoals';
 import { useHaptics } from './useHaptics';
 import { useTones } from './useTones';
 import { completionTiming } from '../lib/completion-timing';
-import { navigateToGoalSummary } from '../lib/goal-navigation';
-import { navigateToEntryEditor } from '../lib/navigation';
+import { navigateToEntryEditor, navigateToGoalSummary } from '../lib/navigation';
 import { dismissToast, showToast } from '../lib/toast-store';
 import { useIsMotionReduced } from '../providers/MotionProvider';
 

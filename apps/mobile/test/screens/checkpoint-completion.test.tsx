@@ -167,10 +167,8 @@ describe('reverting a completion', () => {
 
     await pressButton('Undo');
 
-    expect((await getStoredGoal(services)).checkpoints[1]).toMatchObject({
-      status: 'pending',
-      completedAt: null,
-    });
+    const { checkpoints } = await getStoredGoal(services);
+    expect(checkpoints[1]).toMatchObject({ status: 'pending', completedAt: null });
   });
 
   it('offers Undo for 5 seconds', async () => {
@@ -200,10 +198,8 @@ describe('reverting a completion', () => {
 describe('completing the last pending checkpoint', () => {
   async function completeGoal({ hasMotion = false } = {}) {
     const goal = buildGoal({ checkpoints: [{ status: 'done' }, {}] });
-    const services = await renderGoalDetail(goal, {
-      now: '2025-01-31T12:00:00.000Z',
-      settings: { reduceMotion: !hasMotion },
-    });
+    const settings = { reduceMotion: !hasMotion };
+    const services = await renderGoalDetail(goal, { now: '2025-01-31T12:00:00.000Z', settings });
     await startCompletion(/^Checkpoint 2,/);
     if (hasMotion) await finishAnimation();
     return services;

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { DeleteGoalDialog } from './DeleteGoalDialog';
 import { useCalendarExport } from '../../hooks/useCalendarExport';
 import { useGoalArchive } from '../../hooks/useGoalArchive';
-import { navigateToGoalDuplicate } from '../../lib/goal-navigation';
+import { navigateToGoalDuplicate } from '../../lib/navigation';
 import { colors, goalColors } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';

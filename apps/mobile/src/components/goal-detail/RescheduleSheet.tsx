@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReschedulePreview } from './ReschedulePreview';
 import { StrategyOption } from './StrategyOption';
 import { useReschedule } from '../../hooks/useReschedule';
-import { navigateToGoalDuplicate } from '../../lib/goal-navigation';
+import { navigateToGoalDuplicate } from '../../lib/navigation';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -57,6 +57,9 @@ export function RescheduleSheet({ goal, onClose }: RescheduleSheetProps) {
     navigateToGoalDuplicate(goal.id);
   }
 
+  const subtitle = goal.checkpoints.some(({ status }) => status === 'done')
+    ? 'Your lit stars stay where they are.'
+    : 'Plans change. Choose what suits you.';
   const footer = activeStrategy ? (
     <Button label="Update plan" isBusy={isSaving} onPress={() => applyStrategy(activeStrategy)} />
   ) : (
@@ -65,7 +68,7 @@ export function RescheduleSheet({ goal, onClose }: RescheduleSheetProps) {
 
   return (
     <Sheet label={SHEET_TITLE} footer={footer} onClose={onClose}>
-      <SheetHeader title={SHEET_TITLE} subtitle="Your lit stars stay where they are." />
+      <SheetHeader title={SHEET_TITLE} subtitle={subtitle} />
       <View role="radiogroup" aria-label="How to move the dates" style={styles.options}>
         {RESCHEDULE_STRATEGIES.map((strategy) => {
           const error = getRescheduleError(goal, strategy, today);

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { RescheduleSheet } from './RescheduleSheet';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useGoalArchive } from '../../hooks/useGoalArchive';
-import { navigateToGoalSummary } from '../../lib/goal-navigation';
+import { navigateToGoalSummary } from '../../lib/navigation';
 import { applyOpacity, colors, radii, shadows, sizes, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 
