@@ -8,7 +8,6 @@ import {
   buildNewDraft,
   dateArbitrary,
   getDueDates,
-  getTitles,
 } from '../../test/draft-builders';
 import { findInvalidField, generateCheckpointDates } from '../drafts';
 
