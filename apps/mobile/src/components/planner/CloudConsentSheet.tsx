@@ -41,7 +41,7 @@ export function CloudConsentSheet({ onCancel }: CloudConsentSheetProps) {
           icon={Eye}
           iconColor={colors.info}
           title="You see it first"
-          subtitle="Nothing is sent until you tap Send"
+          subtitle="Every request waits for your OK"
         />
         <RowContent
           icon={ShieldCheck}
@@ -53,7 +53,7 @@ export function CloudConsentSheet({ onCancel }: CloudConsentSheetProps) {
           icon={UserRoundX}
           iconColor={goalColors.violet}
           title="No name, account or ID"
-          subtitle="Our server keeps no copy of your goal"
+          subtitle="Our server never stores goals"
         />
       </ListGroup>
     </CloudSheet>

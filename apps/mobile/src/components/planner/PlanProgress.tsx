@@ -60,6 +60,6 @@ export function PlanProgress({ planner, color, onCancel }: PlanProgressProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.xxxl },
-  animation: { flexGrow: 1, minHeight: 180, maxHeight: 360 },
+  animation: { flexGrow: 1, minHeight: 180, maxHeight: 360, marginHorizontal: -spacing.gutter },
   cancel: { alignSelf: 'center', marginTop: spacing.lg, paddingHorizontal: spacing.xxl },
 });

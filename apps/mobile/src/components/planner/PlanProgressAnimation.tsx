@@ -31,14 +31,14 @@ const TRAVERSAL_START_MS = 300;
 const TRAVERSAL_MS = 3200;
 const FADE_START_MS = 4300;
 const CYCLE_MS = 5000;
-const REDUCED_MOTION_FRAME_MS = 2150;
+const REDUCED_MOTION_FRAME_MS = 2300;
 
 function computePendingDrawing(color: GoalColor, size: Size): PathDrawing {
   const shape = ILLUSTRATION_SHAPE;
   const createStates = (state: CheckpointState) => shape.checkpoints.map(() => state);
   // Fitting the path as done leaves room at the edges for the markers' glow.
   const drawing = computeFittedDrawing(
-    { shape, color, states: createStates('done'), layout: 'diagonal', maxScale: 1.1 },
+    { shape, color, states: createStates('done'), layout: 'diagonal', maxScale: 0.85 },
     size,
   );
   return { ...drawing, states: createStates('pending') };

@@ -34,7 +34,7 @@ export function PlanProposal({ request, color, edits, scrollViewRef }: PlanPropo
       <MessageState
         icon={ListX}
         title="No checkpoints left"
-        message="Tap Cancel to bring the whole draft back."
+        message="Tap Cancel to bring them all back."
       />
     );
   }
@@ -49,7 +49,7 @@ export function PlanProposal({ request, color, edits, scrollViewRef }: PlanPropo
           <AppText role="heading" variant="display" numberOfLines={2}>
             {request.title}
           </AppText>
-          <AppText color={colors.textMuted}>
+          <AppText variant="small" color={colors.textMuted}>
             {countLabel} · {formatDateRange(request)}
           </AppText>
         </View>
