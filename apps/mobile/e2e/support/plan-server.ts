@@ -8,9 +8,9 @@ import { test as baseTest } from '@playwright/test';
 
 import { createTemporaryDatabase } from '../../../../server/test/support/temporary-database';
 
-interface PlanServerFixtures {
-  database: Awaited<ReturnType<typeof createTemporaryDatabase>>;
+interface PlanServer {
   apiUrl: string;
+  queryDatabase: (sql: string) => Promise<unknown[]>;
 }
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../../server');
@@ -25,28 +25,25 @@ async function readListeningPort(serverLog: Readable): Promise<number> {
   throw new Error(`The server exited before it listened:\n${logLines.join('\n')}`);
 }
 
-/** Adds `apiUrl`: the server's dev entry on a free port, with an empty `database` of its own. */
-export const test = baseTest.extend<PlanServerFixtures>({
-  async database({}, provide) {
+/** Adds `planServer`: the server's dev entry on a free port, with an empty database of its own. */
+export const test = baseTest.extend<{ planServer: PlanServer }>({
+  async planServer({ baseURL }, provideFixture) {
     const database = await createTemporaryDatabase();
-    await provide(database);
-    await database.drop();
-  },
-
-  async apiUrl({ baseURL, database }, provide) {
     const server = spawn(process.execPath, ['--import', 'tsx', 'dev/index.ts'], {
       cwd: SERVER_DIRECTORY,
       // It inherits no variable and loads no .env file, so it never calls a developer's LLM.
       env: { NODE_ENV: 'test', DATABASE_URL: database.url, PORT: '0', PREVIEW_ORIGIN: baseURL },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
-    const exit = once(server, 'exit');
+    const serverExit = once(server, 'exit');
 
     try {
-      await provide(`http://127.0.0.1:${await readListeningPort(server.stdout)}`);
+      const port = await readListeningPort(server.stdout);
+      await provideFixture({ apiUrl: `http://127.0.0.1:${port}`, queryDatabase: database.query });
     } finally {
       server.kill();
-      await exit;
+      await serverExit;
+      await database.drop();
     }
   },
 });

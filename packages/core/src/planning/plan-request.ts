@@ -1,5 +1,5 @@
-import { getDateRangeError, goalFieldsSchema } from '../goals/schema';
 import type { PlanRequest } from './schema';
+import { getDateRangeError, goalFieldsSchema } from '../goals/schema';
 
 // Parsing trims the text and drops every other field, so nothing else can leave the phone.
 const sharedFieldsSchema = goalFieldsSchema
