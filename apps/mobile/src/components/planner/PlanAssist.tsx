@@ -38,6 +38,7 @@ export function PlanAssist({ request }: PlanAssistProps) {
 
   function acceptProposal() {
     const invalidIndex = edits.items.findIndex(({ title }) => getTitleError(title));
+    // ListReview gives each of its rows this anchor name.
     if (invalidIndex >= 0) scrollViewRef.current?.scrollToAnchor(`item:${invalidIndex}`);
     else replaceCheckpoints({ kind: 'ai', items: edits.items });
   }

@@ -15,11 +15,7 @@ import { useElapsedTime } from '../../hooks/useElapsedTime';
 import { useIsMotionReduced } from '../../providers/MotionProvider';
 import { AnimatedMarker } from '../checkpoint-path/AnimatedMarker';
 import { computeFittedDrawing } from '../checkpoint-path/fitted-drawing';
-import {
-  createPathPicture,
-  getMarkerScale,
-  type PathDrawing,
-} from '../checkpoint-path/path-picture';
+import { createPathPicture, type PathDrawing } from '../checkpoint-path/path-picture';
 import { PathTraversal } from '../checkpoint-path/PathTraversal';
 
 export interface PlanProgressAnimationProps {
@@ -79,7 +75,7 @@ export const PlanProgressAnimation = memo(function PlanProgressAnimation({
             key={index}
             center={end}
             color={color}
-            scale={getMarkerScale(drawing, index + 1)}
+            scale={drawing.scale}
             elapsedMs={elapsedMs}
             startMs={TRAVERSAL_START_MS + TRAVERSAL_MS * (segmentEndFractions[index] ?? 1)}
           />
