@@ -1,9 +1,9 @@
 import { strFromU8 } from 'fflate';
 
+import type { FaultyServices } from './faulty-services';
 import { loadSettings, type Checkpoint, type Goal, type Settings } from '../../src';
 import { selectAllRows } from '../../src/backup/storage';
 import { journalDraftTable, reminderTable } from '../../src/db/tables';
-import type { FaultyServices } from './faulty-services';
 
 export type StoredState = Awaited<ReturnType<typeof readStoredState>>;
 
