@@ -11,7 +11,7 @@ export interface DraftCardsProps {
   checkpointId?: string;
 }
 
-const SUMMARY_LENGTH = 30;
+const SUMMARY_LENGTH = 25;
 
 /** Leads back to the drafts that were open when the app was killed. */
 export function DraftCards({ checkpointId }: DraftCardsProps) {

@@ -15,12 +15,7 @@ export function EmptyJournalCard({ onAddEntry }: EmptyJournalCardProps) {
   if (!onAddEntry) {
     return (
       <Card>
-        <RowContent
-          title="No entries here"
-          subtitle="Restore this goal to add one"
-          icon={NotebookPen}
-          iconColor={colors.textMuted}
-        />
+        <RowContent title="No entries here" icon={NotebookPen} iconColor={colors.textMuted} />
       </Card>
     );
   }
