@@ -5,10 +5,11 @@ import { buildGoal } from '@starwend/core/test/goal-builders';
 import { openPreview, tapButton } from '../support/preview';
 import { dragTouch, getCenter, pinchTouch } from '../support/touch';
 
+const COMMITS_PER_PRESS = 2;
 const HANDLE_INSET = 22;
 const DAYS_TO_NEXT_CHECKPOINT = 10;
 
-function openWithGoals(page: Page, titles: string) {
+function openWithGoals(page: Page, titles: string, options = {}) {
   const goals = [...titles].map((title, sortOrder) =>
     buildGoal({
       // The ID seeds the y of each marker.
@@ -20,7 +21,7 @@ function openWithGoals(page: Page, titles: string) {
       checkpoints: [{ title: 'First step', dueDate: '2027-01-19' }, {}],
     }),
   );
-  return openPreview(page, { data: { goals } });
+  return openPreview(page, { data: { goals }, ...options });
 }
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -78,7 +79,7 @@ test('a swipe on a card scrolls the list', async ({ page }) => {
 });
 
 test('the Today button returns from a pan', async ({ page }) => {
-  await openWithGoals(page, 'ABC');
+  await openWithGoals(page, 'ABCDEF');
   const { y } = await getTimelineCenter(page);
   const initialX = await getTodayX(page);
   await dragTouch(page, { x: 350, y }, { x: -300, y: 0 });
@@ -89,7 +90,7 @@ test('the Today button returns from a pan', async ({ page }) => {
   await expect(getButton(page, 'Today')).toBeHidden();
 });
 
-test('a pan causes no React commit', async ({ page }) => {
+test('a pan causes no React commit except for the pressed style of a band', async ({ page }) => {
   await page.addInitScript(() => {
     window.commitCount = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
@@ -109,7 +110,9 @@ test('a pan causes no React commit', async ({ page }) => {
 
   await expect(getButton(page, 'Today')).toBeVisible();
   expect(initialCount).toBeGreaterThan(0);
-  expect(await page.evaluate(() => window.commitCount)).toBe(initialCount);
+  expect(await page.evaluate(() => window.commitCount)).toBeLessThanOrEqual(
+    initialCount + COMMITS_PER_PRESS,
+  );
 });
 
 test('a pan stops at the end of the axis', async ({ page }) => {
@@ -152,7 +155,7 @@ test('the arrow of a band scrolls to a goal that is decades away', async ({ page
 });
 
 test('a newly focused band scrolls into view, also after a reload', async ({ page }) => {
-  await openWithGoals(page, 'ABCDEFGHIJKL');
+  await openWithGoals(page, 'ABCDEFGHIJKL', { hasMotion: true });
   await getButton(page, /^K,/).click();
   await tapButton(page, /^First step,/);
   await tapButton(page, 'Illuminate');

@@ -77,7 +77,7 @@ test('3 goals at each zoom step, panned and during a drag', async ({ page }) => 
   await dragTouch(
     page,
     card,
-    { x: 0, y: -60 },
+    { x: 0, y: -85 },
     {
       pressDurationMs: 800,
       onBeforeRelease: () => saveScreenshot(page, 'timeline-dragged-card'),

@@ -70,7 +70,7 @@ export function DraggableGoalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: sizes.touchTarget },
+  card: { paddingRight: spacing.xxl },
   draggedCard: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
   handle: {
     position: 'absolute',

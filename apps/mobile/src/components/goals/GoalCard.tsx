@@ -14,12 +14,12 @@ export interface GoalCardProps extends Omit<PressableScaleProps, 'label' | 'chil
   goal: Goal;
 }
 
-/** Above this font scale, the next checkpoint's date takes a line of its own. */
-const MAX_INLINE_FONT_SCALE = 1.3;
+/** Above this font scale, the text takes the ring's space and the date takes a line of its own. */
+const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export function GoalCard({ goal, style, ...pressableProps }: GoalCardProps) {
   const formatters = useDateFormatters();
-  const isDateInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isCompact = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
   const progress = getGoalProgress(goal, useToday());
   const { doneCount, totalCount, nextCheckpoint } = progress;
   const status = getStatusDisplay(goal, progress, formatters);
@@ -40,26 +40,26 @@ export function GoalCard({ goal, style, ...pressableProps }: GoalCardProps) {
       {...pressableProps}
     >
       <View style={[styles.accentBar, { backgroundColor: color }]} />
-      <ProgressRing doneCount={doneCount} totalCount={totalCount} color={color} />
+      {isCompact && <ProgressRing doneCount={doneCount} totalCount={totalCount} color={color} />}
       <View style={styles.text}>
         <AppText variant="overline" color={status.color}>
-          {status.label}
+          {isCompact ? status.label : `${status.label} · ${doneCount}/${totalCount}`}
         </AppText>
         <AppText variant="heading" numberOfLines={2}>
           {goal.title}
         </AppText>
-        <View style={isDateInline && styles.inlineDetail}>
+        <View style={isCompact && styles.inlineDetail}>
           <AppText
             variant="small"
             color={colors.textMuted}
-            numberOfLines={1}
+            numberOfLines={isCompact ? 1 : 2}
             style={styles.detailTitle}
           >
             {detail?.title ?? detailLabel}
           </AppText>
           {detail && (
             <AppText variant="small" color={colors.textMuted} style={styles.detailDate}>
-              {isDateInline ? ` · ${detail.date}` : detail.date}
+              {isCompact ? ` · ${detail.date}` : detail.date}
             </AppText>
           )}
         </View>

@@ -55,7 +55,7 @@ export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
         maxScale={1.25}
         style={styles.illustration}
       />
-      <View style={styles.section}>
+      <View style={styles.text}>
         <AppText role="heading" variant="display" align="center">
           {title}
         </AppText>
@@ -63,7 +63,7 @@ export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
           {message}
         </AppText>
       </View>
-      <View style={[styles.section, styles.actions]}>
+      <View style={styles.actions}>
         <Button label="New goal" icon={Plus} onPress={() => router.navigate('/goals/new')} />
         <Button
           label="Start from a template"
@@ -76,7 +76,7 @@ export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 4, minHeight: 160, marginTop: spacing.xl },
-  section: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  actions: { flexGrow: 1, paddingTop: spacing.sm },
+  illustration: { flexGrow: 3, minHeight: 210 },
+  text: { alignSelf: 'center', gap: spacing.sm, maxWidth: 290 },
+  actions: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

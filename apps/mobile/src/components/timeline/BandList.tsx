@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
@@ -24,6 +24,19 @@ const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Band>);
 const DRAW_DISTANCE = 70;
 const MARGIN_ROW_COUNT = 2;
 
+/** The list estimates the height of rows that it has not measured, so only it knows their offsets. */
+function readRowOffsets(list: FlashListRef<Band>): RowOffsets {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const lastIndex = endIndex + MARGIN_ROW_COUNT;
+  const offsets: RowOffsets = new Map();
+
+  for (let index = startIndex - MARGIN_ROW_COUNT; index <= lastIndex; index += 1) {
+    const layout = list.getLayout(index);
+    if (layout) offsets.set(index, layout.y);
+  }
+  return offsets;
+}
+
 export const BandList = memo(function BandList({
   bands,
   scrollY,
@@ -32,43 +45,27 @@ export const BandList = memo(function BandList({
   ...rowProps
 }: BandListProps) {
   const listRef = useRef<FlashListRef<Band>>(null);
-  const isLoaded = useRef(false);
+  const scrolledIndex = useRef<number>(undefined);
   const isMotionReduced = useIsMotionReduced();
   const focusedIndex = bands.findIndex(({ isFocused }) => isFocused);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollY.set(contentOffset.y),
   );
 
-  function scrollToFocusedBand(animated: boolean) {
-    void listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5, animated });
-  }
-
-  function handleLoad() {
-    isLoaded.current = true;
-    if (focusedIndex > 0) scrollToFocusedBand(false);
-  }
-
-  const handleFocusChange = useEffectEvent(() => {
-    if (isLoaded.current) scrollToFocusedBand(!isMotionReduced);
-  });
-  useEffect(() => handleFocusChange(), [focusedIndex]);
-
-  // The list estimates the height of rows that it has not measured, so only it knows their offsets.
-  function reportRowOffsets() {
+  function handleListLayout() {
     const list = listRef.current;
-    if (!list) return;
+    // A list on a hidden screen has no size yet.
+    if (!list || list.getWindowSize().height === 0) return;
 
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    const offsets: RowOffsets = new Map();
-    for (
-      let index = startIndex - MARGIN_ROW_COUNT;
-      index <= endIndex + MARGIN_ROW_COUNT;
-      index += 1
-    ) {
-      const layout = list.getLayout(index);
-      if (layout) offsets.set(index, layout.y);
-    }
-    onRowsLayout(offsets);
+    onRowsLayout(readRowOffsets(list));
+    if (scrolledIndex.current === focusedIndex) return;
+
+    const animated = scrolledIndex.current !== undefined && !isMotionReduced;
+    scrolledIndex.current = focusedIndex;
+    // The scroll view has the new content size only after this commit.
+    requestAnimationFrame(() => {
+      void listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5, animated });
+    });
   }
 
   const renderScrollView = useCallback(
@@ -96,8 +93,7 @@ export const BandList = memo(function BandList({
       indicatorStyle="white"
       scrollEventThrottle={1}
       onScroll={handleScroll}
-      onLoad={handleLoad}
-      onCommitLayoutEffect={reportRowOffsets}
+      onCommitLayoutEffect={handleListLayout}
     />
   );
 });

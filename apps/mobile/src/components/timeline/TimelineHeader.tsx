@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from './band-metrics';
 import { useDateFormatters, useToday } from '../../providers/CalendarProvider';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -15,7 +16,13 @@ export function TimelineHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="overline" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="overline"
+          color={colors.textMuted}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {formatLongDate(today)}
         </AppText>
         <AppText role="heading" variant="display">

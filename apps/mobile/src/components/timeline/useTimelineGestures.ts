@@ -41,6 +41,7 @@ export function useTimelineGestures({ projection, range, zoomStep, setZoomStep }
     .maxPointers(1)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
+    .blocksExternalGesture(scrollGesture)
     .onBegin(() => cancelAnimation(centerDay))
     .onChange(({ changeX }) => {
       const day = centerDay.get();
