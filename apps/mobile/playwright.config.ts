@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'bench/preview', workers: 1, timeout: 900_000 },
     { name: '390x844', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: '320x568',

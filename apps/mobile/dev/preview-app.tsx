@@ -10,6 +10,7 @@ import { createPreviewServices, type PreviewServices } from './preview-services'
 import { usePreviewState } from './preview-state';
 import { createSampleData } from './sample-data/sample-data';
 import { drawSamplePhoto } from './sample-data/sample-photo';
+import { getStatementCount } from './stand-ins/preview-connection';
 import { installReturnKeyHandler } from './stand-ins/return-key';
 import { applyTouchActionDuringTouches } from './touch-scrolling';
 import { openSqlConnection } from '../src/device/sql-connection';
@@ -17,7 +18,11 @@ import { openSqlConnection } from '../src/device/sql-connection';
 declare global {
   interface Window {
     /** The browser tests' access to the stand-ins. */
-    starwendPreview: { state: typeof usePreviewState; services: PreviewServices };
+    starwendPreview: {
+      state: typeof usePreviewState;
+      services: PreviewServices;
+      getStatementCount: () => number;
+    };
   }
 }
 
@@ -42,7 +47,7 @@ async function loadPendingData(services: DeviceServices): Promise<void> {
 export async function renderPreviewApp(): Promise<void> {
   const services = await createPreviewServices();
   await loadPendingData(services);
-  window.starwendPreview = { state: usePreviewState, services };
+  window.starwendPreview = { state: usePreviewState, services, getStatementCount };
   installReturnKeyHandler();
   applyTouchActionDuringTouches();
 

@@ -7,7 +7,7 @@ import { browserExternalFiles } from './stand-ins/browser-external-files';
 import { openBrowserFileStore } from './stand-ins/browser-file-store';
 import { browserPhotoPicker } from './stand-ins/browser-photo-picker';
 import { createBrowserTonePlayer } from './stand-ins/browser-tone-player';
-import { openFaultyConnection } from './stand-ins/faulty-connection';
+import { openPreviewConnection } from './stand-ins/preview-connection';
 import { createPreviewNotifier } from './stand-ins/preview-notifier';
 import { clock, getLocale } from '../src/device/localization';
 import { createFakeLocalPlanner } from '../test/support/fake-local-planner';
@@ -36,7 +36,7 @@ export async function createPreviewServices() {
     },
     networkStatus: { isOnline: async () => getState().isOnline },
     notifier: createPreviewNotifier(),
-    openSqlConnection: openFaultyConnection,
+    openSqlConnection: openPreviewConnection,
     photoPicker: browserPhotoPicker,
     systemSettings: {
       openAppSettings: async () => recordCall('Open app settings'),

@@ -3,6 +3,12 @@ import type { SqlConnection } from '@starwend/core';
 import { openSqlConnection } from '../../src/device/sql-connection';
 import { usePreviewState, type PreviewState } from '../preview-state';
 
+let statementCount = 0;
+
+export function getStatementCount(): number {
+  return statementCount;
+}
+
 function throwIfFaultIs(fault: PreviewState['databaseFault']): void {
   if (usePreviewState.getState().databaseFault === fault) {
     throw new Error(`databaseFault is "${fault}"`);
@@ -22,8 +28,8 @@ function waitWhileReadsStall(): Promise<void> {
   });
 }
 
-/** Opens the real database, with the fault that `databaseFault` selects. */
-export async function openFaultyConnection(): Promise<SqlConnection> {
+/** Opens the real database. It counts statements and has the fault that `databaseFault` selects. */
+export async function openPreviewConnection(): Promise<SqlConnection> {
   throwIfFaultIs('open fails');
   const connection = await openSqlConnection();
 
@@ -35,6 +41,7 @@ export async function openFaultyConnection(): Promise<SqlConnection> {
         throwIfFaultIs('reads fail');
         await waitWhileReadsStall();
       }
+      statementCount += 1;
       return connection.executeStatement(sql, parameters);
     },
   };
