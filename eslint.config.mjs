@@ -7,8 +7,7 @@ const MOBILE = 'apps/mobile';
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}'];
 
 const barrelImports = {
-  regex:
-    '^(lucide-react-native(/icons)?|date-fns(-tz)?|@expo-google-fonts/[^/]+|@react-native-ai/apple)$',
+  regex: '^(lucide-[a-z-]+|date-fns(-tz)?|@expo-google-fonts/[^/]+|@react-native-ai/apple)$',
   allowTypeImports: true,
   message: 'Import by subpath: the barrel adds the whole library to the bundle.',
 };

@@ -6,8 +6,6 @@ const PACKAGES_TO_TRANSFORM = [
   'standard-navigation',
   '@shopify',
   '@gorhom',
-  '@quidone',
-  'lucide-react-native',
 ];
 
 function createProject(platform) {
@@ -22,9 +20,6 @@ function createProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/test/support/setup.js',
     ],
-    transform: {
-      '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
-    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

@@ -1,5 +1,4 @@
 import { buildPlanRequest } from '@starwend/core';
-import Pencil from 'lucide-react-native/icons/pencil';
 
 import { ActiveDraftProvider } from '../../src/components/goal-form/ActiveDraftProvider';
 import { PlanAssist } from '../../src/components/planner/PlanAssist';
@@ -19,7 +18,7 @@ function DraftPlanAssist() {
   return (
     <Screen>
       <MessageState
-        icon={Pencil}
+        icon="pencil"
         title="Describe your goal first"
         message="Check its title, destination and dates, then ask for a plan."
       >

@@ -6,7 +6,6 @@ import {
   type Checkpoint,
   type Goal,
 } from '@starwend/core';
-import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useGoalMutation } from './useGoals';
@@ -67,7 +66,7 @@ export function useCheckpointCompletion(goal: Goal) {
     if (isGoalComplete) navigateToGoalSummary(goal.id);
     showToast({
       message: formatToastMessage(checkpoint),
-      icon: Sparkle,
+      icon: 'sparkle',
       // The summary has its own button for a note.
       actions: isGoalComplete ? [undoAction] : [noteAction, undoAction],
     });

@@ -1,14 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { create } from 'zustand';
 
 import { announceMessage } from './announce';
+import type { IconName } from '../theme';
 
 export const TOAST_DURATION_MS = 5000;
 
 export interface ToastOptions {
   message: string;
   variant?: 'success' | 'error';
-  icon?: LucideIcon;
+  icon?: IconName;
   actions?: { label: string; onPress: () => void }[];
 }
 

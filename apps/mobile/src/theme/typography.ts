@@ -3,7 +3,9 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Inter_400Regular, Inter_600SemiBold, PlusJakartaSans_700Bold };
+import Icons from '../../assets/icons/icons.ttf';
+
+export const fontAssets = { Inter_400Regular, Inter_600SemiBold, PlusJakartaSans_700Bold, Icons };
 
 const heading = { fontFamily: 'PlusJakartaSans_700Bold' };
 const regular = { fontFamily: 'Inter_400Regular' };

@@ -1,10 +1,10 @@
 import { createSeededRandom, type Size } from '@starwend/core';
-import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { colors } from '../../theme';
+import { DoneMarkerIcon } from '../ui/DoneMarkerIcon';
 
 export interface PulsingParticleProps extends Size {
   elapsedMs: SharedValue<number>;
@@ -40,7 +40,7 @@ export function PulsingParticle({ width, height, elapsedMs, periodMs }: PulsingP
 
   return (
     <Animated.View style={[styles.particle, pulseStyle]}>
-      <Sparkle size={PARTICLE_SIZE} fill={colors.text} strokeWidth={0} />
+      <DoneMarkerIcon size={PARTICLE_SIZE} color={colors.text} />
     </Animated.View>
   );
 }

@@ -1,4 +1,3 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
 import { StyleSheet, View } from 'react-native';
 
 import { backupFailureMessages } from './failure-messages';
@@ -20,7 +19,7 @@ export function BackupCard() {
           <StoredCounts />
           <Button
             label="Back up now"
-            icon={FolderDown}
+            icon="folder-down"
             isBusy={task.isRunning}
             onPress={task.start}
           />

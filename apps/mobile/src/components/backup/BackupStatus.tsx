@@ -1,6 +1,4 @@
 import { countDaysBetween, toLocalDate } from '@starwend/core';
-import Archive from 'lucide-react-native/icons/archive';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -10,8 +8,8 @@ import { IconMessage, type IconMessageProps } from '../ui/IconMessage';
 
 const MAX_RECENT_AGE_DAYS = 30;
 
-const dueIcon = { icon: Archive, iconColor: colors.accent };
-const recentIcon = { icon: ShieldCheck, iconColor: colors.success };
+const dueIcon = { icon: 'archive', iconColor: colors.accent };
+const recentIcon = { icon: 'shield-check', iconColor: colors.success };
 
 function useStatusMessage(): IconMessageProps {
   const { lastBackupAt } = useSettings();

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import type { FailureMessages } from './failure-messages';
@@ -39,7 +38,7 @@ export function FailureSheet({ task, messages, retryLabel = 'Try again' }: Failu
         <IconMessage icon={icon} iconColor={colors.overdue} title={title} message={message} />
       </View>
       {failure.reason === 'invalidData' && (
-        <Notice icon={CircleAlert} color={colors.overdue} text={failure.detail} />
+        <Notice icon="circle-alert" color={colors.overdue} text={failure.detail} />
       )}
       <AppText variant="smallStrong" color={colors.success} align="center">
         Nothing on this phone has changed.

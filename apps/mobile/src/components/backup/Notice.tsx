@@ -1,19 +1,19 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radii, sizes, spacing } from '../../theme';
+import { getTint, radii, sizes, spacing, type IconName } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 export interface NoticeProps {
-  icon: LucideIcon;
+  icon: IconName;
   color: string;
   text: string;
 }
 
-export function Notice({ icon: Icon, color, text }: NoticeProps) {
+export function Notice({ icon, color, text }: NoticeProps) {
   return (
     <View style={[styles.notice, { backgroundColor: getTint(color) }]}>
-      <Icon size={sizes.iconMedium} color={color} />
+      <Icon name={icon} size={sizes.iconMedium} color={color} />
       <AppText variant="small" style={styles.text}>
         {text}
       </AppText>

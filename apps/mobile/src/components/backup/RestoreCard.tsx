@@ -1,5 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { StyleSheet } from 'react-native';
 
 import { restoreFailureMessages } from './failure-messages';
@@ -18,7 +16,7 @@ export function RestoreCard() {
   return (
     <Card style={styles.card}>
       <RowContent
-        icon={ArchiveRestore}
+        icon="archive-restore"
         iconColor={colors.info}
         title="Restore from a backup"
         titleVariant="heading"
@@ -27,7 +25,7 @@ export function RestoreCard() {
       <Button
         label="Choose a backup"
         variant="secondary"
-        icon={FolderOpen}
+        icon="folder-open"
         isBusy={task.isRunning}
         onPress={task.start}
         style={styles.button}

@@ -1,6 +1,4 @@
 import type { OpenedBackup } from '@starwend/core';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { CountComparison } from './CountComparison';
 import { restoreFailureMessages } from './failure-messages';
@@ -62,14 +60,14 @@ export function RestoreConfirmation({ backup, onClose }: RestoreConfirmationProp
       <SheetHeader title={TITLE} subtitle={`Saved ${formatTimestamp(backup.manifest.createdAt)}`} />
       {!isPhoneEmpty && (
         <Notice
-          icon={TriangleAlert}
+          icon="triangle-alert"
           color={colors.danger}
           text="It replaces every goal, entry and photo on this phone, and your preferences. This can't be undone."
         />
       )}
       {backup.damagedPhotoCount > 0 && (
         <Notice
-          icon={ImageOff}
+          icon="image-off"
           color={colors.overdue}
           text={describeDamagedPhotos(backup.damagedPhotoCount)}
         />

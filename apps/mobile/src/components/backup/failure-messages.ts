@@ -1,14 +1,10 @@
 import { MAX_MANIFEST_BYTE_COUNT, MAX_PHOTO_BYTE_COUNT } from '@starwend/core';
-import type { LucideIcon } from 'lucide-react-native';
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import FileX from 'lucide-react-native/icons/file-x';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 
 import type { FailureReason } from '../../hooks/useBackupTask';
+import type { IconName } from '../../theme';
 
 interface FailureMessage {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   message: string;
 }
@@ -22,13 +18,13 @@ const SIZE_LIMITS = `A backup holds up to ${MAX_MANIFEST_BYTE_COUNT / BYTES_PER_
 
 export const backupFailureMessages: FailureMessages = {
   insufficientSpace: {
-    icon: HardDrive,
+    icon: 'hard-drive',
     title: 'Not enough free space',
     message: 'This phone needs room to put the backup together. Free up some space and try again.',
   },
-  tooLarge: { icon: FileX, title: 'Too much for one backup', message: SIZE_LIMITS },
+  tooLarge: { icon: 'file-x', title: 'Too much for one backup', message: SIZE_LIMITS },
   unknown: {
-    icon: FileX,
+    icon: 'file-x',
     title: "Couldn't save the backup",
     message: 'The folder may be full or out of reach. Try again, or choose another folder.',
   },
@@ -36,39 +32,39 @@ export const backupFailureMessages: FailureMessages = {
 
 export const restoreFailureMessages: Required<FailureMessages> = {
   damagedZip: {
-    icon: FileX,
+    icon: 'file-x',
     title: 'This file is incomplete',
     message: 'It was cut short or damaged on its way here. Download or copy it again.',
   },
   insufficientSpace: {
-    icon: HardDrive,
+    icon: 'hard-drive',
     title: 'Not enough free space',
     message: 'This phone needs more room to unpack the backup. Free up some space and try again.',
   },
   invalidData: {
-    icon: FileX,
+    icon: 'file-x',
     title: 'This backup has invalid data',
     message: 'Its backup.json was edited or damaged. Try the original file, or an earlier backup.',
   },
   newerVersion: {
-    icon: CircleArrowUp,
+    icon: 'circle-arrow-up',
     title: 'Update Starwend first',
     message: 'A newer version of Starwend made this backup. Update the app, then restore it.',
   },
   notBackup: {
-    icon: FileQuestionMark,
+    icon: 'file-question-mark',
     title: "This isn't a Starwend backup",
     message: 'Look for a zip file whose name starts with “starwend” and a date.',
   },
-  tooLarge: { icon: FileX, title: 'This backup is too large', message: SIZE_LIMITS },
+  tooLarge: { icon: 'file-x', title: 'This backup is too large', message: SIZE_LIMITS },
   unsupportedZip: {
-    icon: FileX,
+    icon: 'file-x',
     title: "Couldn't unzip this file",
     message:
       'It has a password or uses unusual compression. Zip it again as an ordinary zip file, with no password.',
   },
   unknown: {
-    icon: FileX,
+    icon: 'file-x',
     title: "Couldn't restore the backup",
     message:
       'Check that the file is fully downloaded and this phone has free space, then try again.',

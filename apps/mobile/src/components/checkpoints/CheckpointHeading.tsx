@@ -1,5 +1,4 @@
 import { getCheckpointState, toLocalDate, type Checkpoint, type Goal } from '@starwend/core';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
@@ -46,7 +45,7 @@ export function CheckpointHeading({ goal, checkpoint, onEdit }: CheckpointHeadin
           </View>
           <SheetHeader title={checkpoint.title} />
         </View>
-        {onEdit && <IconButton label="Edit checkpoint" icon={Pencil} onPress={onEdit} />}
+        {onEdit && <IconButton label="Edit checkpoint" icon="pencil" onPress={onEdit} />}
       </View>
       <AppText color={colors.textMuted}>{subtitle}</AppText>
     </View>

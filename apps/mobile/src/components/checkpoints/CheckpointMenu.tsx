@@ -7,8 +7,6 @@ import {
   type Goal,
 } from '@starwend/core';
 import { router } from 'expo-router';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Pencil from 'lucide-react-native/icons/pencil';
 
 import { useGoalMutation } from '../../hooks/useGoals';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
@@ -68,11 +66,11 @@ export function CheckpointMenu({ goal, checkpoint, step, onStepChange }: Checkpo
     <MenuSheet
       title="Edit checkpoint"
       items={[
-        { title: 'Rename', subtitle: checkpoint.title, icon: Pencil, onPress: openRenameScreen },
+        { title: 'Rename', subtitle: checkpoint.title, icon: 'pencil', onPress: openRenameScreen },
         {
           title: editableDate.title,
           subtitle: formatters.formatLongDate(editableDate.value),
-          icon: Calendar,
+          icon: 'calendar',
           iconColor: colors.info,
           onPress: () => onStepChange('datePicker'),
         },

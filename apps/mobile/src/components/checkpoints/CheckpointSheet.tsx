@@ -1,6 +1,4 @@
 import { revertCheckpointCompletion, type Checkpoint, type Goal } from '@starwend/core';
-import Sparkle from 'lucide-react-native/icons/sparkle';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
 import { CheckpointHeading } from './CheckpointHeading';
@@ -39,7 +37,7 @@ export function CheckpointSheet({ goal, checkpoint, onComplete, onClose }: Check
         checkpoint={checkpoint}
         onEdit={isReadOnly ? undefined : () => setMenuStep('menu')}
       />
-      {canComplete && <Button label="Illuminate" icon={Sparkle} onPress={onComplete} />}
+      {canComplete && <Button label="Illuminate" icon="sparkle" onPress={onComplete} />}
       {isReadOnly && (
         <AppText variant="small" color={colors.textMuted}>
           This goal is archived. Restore it to make changes.
@@ -48,7 +46,7 @@ export function CheckpointSheet({ goal, checkpoint, onComplete, onClose }: Check
     </>
   );
   const footer = canRevert ? (
-    <Button label="Mark as not done" icon={Undo2} variant="muted" onPress={revertCompletion} />
+    <Button label="Mark as not done" icon="undo-2" variant="muted" onPress={revertCompletion} />
   ) : undefined;
 
   return (

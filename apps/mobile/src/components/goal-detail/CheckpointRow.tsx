@@ -1,6 +1,4 @@
 import { getCheckpointState, toLocalDate, type Checkpoint, type GoalColor } from '@starwend/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +6,7 @@ import { formatCount, formatNumber } from '../../lib/formatters';
 import { useDeviceCalendar } from '../../providers/CalendarProvider';
 import { colors, goalColors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 
 export interface CheckpointRowProps {
@@ -68,11 +67,11 @@ export const CheckpointRow = memo(function CheckpointRow(props: CheckpointRowPro
           <AppText variant="small" color={captionColor} style={styles.caption}>
             {caption}
           </AppText>
-          {isNext && <ChevronRight size={sizes.iconSmall} color={captionColor} />}
+          {isNext && <Icon name="chevron-right" size={sizes.iconSmall} color={captionColor} />}
         </View>
         {entryCount > 0 && (
           <View style={styles.iconLabel}>
-            <NotebookPen size={sizes.iconSmall} color={colors.textMuted} />
+            <Icon name="notebook-pen" size={sizes.iconSmall} color={colors.textMuted} />
             <AppText variant="small" color={colors.textMuted}>
               {formatNumber(entryCount)}
             </AppText>

@@ -1,10 +1,4 @@
 import type { Goal } from '@starwend/core';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { DeleteGoalDialog } from './DeleteGoalDialog';
@@ -31,13 +25,13 @@ export function GoalMenu({ goal }: GoalMenuProps) {
       ? {
           title: 'Restore goal',
           subtitle: 'Bring it back to your sky',
-          icon: ArchiveRestore,
+          icon: 'archive-restore',
           onPress: restoreFromArchive,
         }
       : {
           title: 'Archive goal',
           subtitle: 'Set it aside and keep everything',
-          icon: Archive,
+          icon: 'archive',
           onPress: moveToArchive,
         };
 
@@ -45,24 +39,29 @@ export function GoalMenu({ goal }: GoalMenuProps) {
     {
       title: 'Duplicate goal',
       subtitle: 'Start the same plan from today',
-      icon: Copy,
+      icon: 'copy',
       iconColor: goalColors.violet,
       onPress: () => navigateToGoalDuplicate(goal.id),
     },
     {
       title: 'Add to calendar',
       subtitle: 'Share its dates as a calendar file',
-      icon: CalendarPlus,
+      icon: 'calendar-plus',
       iconColor: colors.info,
       onPress: () => calendarExport.mutate(goal),
     },
     archiveItem,
-    { title: 'Delete goal', icon: Trash, isDestructive: true, onPress: () => setOverlay('delete') },
+    {
+      title: 'Delete goal',
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: () => setOverlay('delete'),
+    },
   ];
 
   return (
     <>
-      <IconButton label="Goal options" icon={Ellipsis} onPress={() => setOverlay('menu')} />
+      <IconButton label="Goal options" icon="ellipsis" onPress={() => setOverlay('menu')} />
       {overlay === 'menu' && (
         <MenuSheet title="Goal options" items={items} onClose={closeOverlay} />
       )}

@@ -1,5 +1,4 @@
 import type { Goal, GoalCompletion } from '@starwend/core';
-import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GoalTitle } from './GoalTitle';
@@ -49,7 +48,7 @@ export function GoalSummary({ goal, completion }: GoalSummaryProps) {
   return (
     <View style={styles.summary}>
       <View style={styles.closeButton}>
-        <IconButton label="Close" icon={X} onPress={navigateBack} />
+        <IconButton label="Close" icon="x" onPress={navigateBack} />
       </View>
       <SummaryDrawing goal={goal} />
       <ScrollView

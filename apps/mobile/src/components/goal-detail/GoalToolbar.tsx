@@ -1,6 +1,5 @@
 import type { Goal } from '@starwend/core';
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -37,7 +36,7 @@ export function GoalToolbar({ goal, scrollY }: GoalToolbarProps) {
       </Animated.View>
       <ScreenHeader>
         {goal.status !== 'archived' && (
-          <IconButton label="Edit goal" icon={Pencil} onPress={openEditor} />
+          <IconButton label="Edit goal" icon="pencil" onPress={openEditor} />
         )}
         <GoalMenu goal={goal} />
       </ScreenHeader>

@@ -1,11 +1,9 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { useCardStyle } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 
 export interface StrategyOptionProps {
@@ -26,13 +24,13 @@ export function StrategyOption({
 }: StrategyOptionProps) {
   const cardStyle = useCardStyle();
   const label = `${title}, ${description}`;
-  const UnselectedIcon = isAvailable ? Circle : Ban;
+  const unselectedIcon = isAvailable ? 'circle' : 'ban';
   const content = (
     <>
       {isSelected ? (
-        <CircleCheck size={sizes.icon} color={colors.accent} />
+        <Icon name="circle-check" size={sizes.icon} color={colors.accent} />
       ) : (
-        <UnselectedIcon size={sizes.icon} color={colors.textMuted} />
+        <Icon name={unselectedIcon} size={sizes.icon} color={colors.textMuted} />
       )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isAvailable ? colors.text : colors.textMuted}>

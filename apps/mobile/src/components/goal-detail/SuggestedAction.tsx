@@ -1,8 +1,5 @@
 import type { Goal, ProgressStatus } from '@starwend/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,13 +38,17 @@ export function SuggestedAction({ goal, status }: SuggestedActionProps) {
   const [isRescheduling, setIsRescheduling] = useState(false);
 
   const actions = {
-    overdue: { label: 'Pick up from today', icon: Sunrise, onPress: () => setIsRescheduling(true) },
+    overdue: {
+      label: 'Pick up from today',
+      icon: 'sunrise',
+      onPress: () => setIsRescheduling(true),
+    },
     completed: {
       label: 'View constellation',
-      icon: Sparkles,
+      icon: 'sparkles',
       onPress: () => navigateToGoalSummary(goal.id),
     },
-    archived: { label: 'Restore goal', icon: ArchiveRestore, onPress: restoreFromArchive },
+    archived: { label: 'Restore goal', icon: 'archive-restore', onPress: restoreFromArchive },
   };
 
   return (

@@ -1,5 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
-
 import { navigateBack } from '../../lib/navigation';
 import { Button } from '../ui/Button';
 import { MessageState } from '../ui/MessageState';
@@ -11,7 +9,7 @@ export function ArchivedGoalScreen() {
     <Screen>
       <ScreenHeader title="Edit goal" exit="close" />
       <MessageState
-        icon={Archive}
+        icon="archive"
         title="This goal is archived"
         message="Restore it from its menu to make changes."
       >

@@ -1,6 +1,4 @@
 import { countCharacters, MAX_TITLE_LENGTH } from '@starwend/core';
-import Lock from 'lucide-react-native/icons/lock';
-import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +8,7 @@ import { colors, sizes, spacing, typography } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { AppTextInput, type AppTextInputProps } from '../ui/AppTextInput';
 import { FieldError } from '../ui/FieldError';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
 export interface CheckpointInputRowProps extends PropsWithChildren {
@@ -73,13 +72,13 @@ export function CheckpointInputRow({
         {onRemove ? (
           <IconButton
             label={`Remove checkpoint ${position}`}
-            icon={X}
+            icon="x"
             variant="plain"
             onPress={onRemove}
           />
         ) : (
           <View style={styles.lock}>
-            <Lock size={sizes.iconSmall} color={colors.textMuted} />
+            <Icon name="lock" size={sizes.iconSmall} color={colors.textMuted} />
           </View>
         )}
       </View>

@@ -1,7 +1,5 @@
 import { addDraftCheckpoint, getListError, MAX_CHECKPOINT_COUNT } from '@starwend/core';
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftCheckpointRow } from './DraftCheckpointRow';
@@ -56,7 +54,7 @@ export function CheckpointListSection() {
         <ButtonRow>
           <Button
             label="Add checkpoint"
-            icon={Plus}
+            icon="plus"
             variant="secondary"
             size="compact"
             disabled={isFull}
@@ -64,7 +62,7 @@ export function CheckpointListSection() {
           />
           <Button
             label="Paste a list"
-            icon={ClipboardList}
+            icon="clipboard-list"
             variant="secondary"
             size="compact"
             disabled={isFull}

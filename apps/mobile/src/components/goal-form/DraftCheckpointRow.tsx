@@ -4,7 +4,6 @@ import {
   renameDraftCheckpoint,
   setDraftCheckpointDate,
 } from '@starwend/core';
-import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useState } from 'react';
 
 import { CheckpointInputRow } from './CheckpointInputRow';
@@ -17,6 +16,7 @@ import { colors, goalColors, sizes } from '../../theme';
 import { ScrollAnchor } from '../ui/AnchoredScrollView';
 import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DoneMarkerIcon } from '../ui/DoneMarkerIcon';
 
 export interface DraftCheckpointRowProps {
   index: number;
@@ -51,7 +51,7 @@ export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProp
     <ScrollAnchor name={`checkpoint:${id}`}>
       <CheckpointInputRow
         position={index + 1}
-        marker={isDone ? <Sparkle size={sizes.iconSmall} color={color} fill={color} /> : undefined}
+        marker={isDone ? <DoneMarkerIcon size={sizes.iconSmall} color={color} /> : undefined}
         title={title}
         error={error}
         inputProps={{

@@ -1,6 +1,4 @@
 import { MAX_RHYTHM_INTERVAL } from '@starwend/core';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -17,7 +15,7 @@ export function IntervalStepper({ interval, onChange }: IntervalStepperProps) {
     <View style={styles.stepper}>
       <IconButton
         label="Shorter interval"
-        icon={Minus}
+        icon="minus"
         disabled={interval <= 1}
         onPress={() => onChange(interval - 1)}
       />
@@ -26,7 +24,7 @@ export function IntervalStepper({ interval, onChange }: IntervalStepperProps) {
       </AppText>
       <IconButton
         label="Longer interval"
-        icon={Plus}
+        icon="plus"
         disabled={interval >= MAX_RHYTHM_INTERVAL}
         onPress={() => onChange(interval + 1)}
       />

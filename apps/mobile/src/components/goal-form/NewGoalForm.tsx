@@ -8,7 +8,6 @@ import {
   type GoalTemplate,
 } from '@starwend/core';
 import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 import { useState } from 'react';
 
 import { GoalForm } from './GoalForm';
@@ -43,7 +42,7 @@ export function NewGoalForm(props: NewGoalFormProps) {
         <ListGroup>
           <ListRow
             title="Start from a template"
-            icon={Compass}
+            icon="compass"
             onPress={() => router.navigate('/templates')}
           />
         </ListGroup>

@@ -1,11 +1,11 @@
 import { GOAL_COLORS, type GoalColor } from '@starwend/core';
-import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { useDraft, useUpdateDraft } from '../../hooks/useDraft';
 import { colors, goalColors, radii, sizes, spacing } from '../../theme';
 import { GoalReminderSwitch } from '../reminders/GoalReminderSwitch';
 import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { PressableScale } from '../ui/PressableScale';
 
@@ -38,7 +38,9 @@ export function OptionsSection() {
                 style={[styles.colorOption, isSelected && { borderColor: goalColors[color] }]}
               >
                 <View style={[styles.swatch, { backgroundColor: goalColors[color] }]}>
-                  {isSelected && <Check size={sizes.iconMedium} color={colors.background} />}
+                  {isSelected && (
+                    <Icon name="check" size={sizes.iconMedium} color={colors.background} />
+                  )}
                 </View>
               </PressableScale>
             );

@@ -1,6 +1,5 @@
 import { findInvalidGoalField, hasValidDates, type DraftField } from '@starwend/core';
 import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { useCheckpointReplacement } from './useCheckpointReplacement';
 import { useDraftStore } from '../../hooks/useDraft';
@@ -39,7 +38,7 @@ export function PlanButtons({ onGenerated, onInvalidField }: PlanButtonsProps) {
         />
         <Button
           label="Plan with AI"
-          icon={Sparkles}
+          icon="sparkles"
           variant="secondary"
           size="compact"
           onPress={openPlanner}

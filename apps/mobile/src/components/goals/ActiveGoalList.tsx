@@ -1,6 +1,5 @@
 import type { Goal } from '@starwend/core';
 import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -60,7 +59,7 @@ export function ActiveGoalList({ goals }: ActiveGoalListProps) {
       ListFooterComponent={
         <Button
           label="Browse templates"
-          icon={Compass}
+          icon="compass"
           variant="muted"
           size="compact"
           onPress={() => router.navigate('/templates')}

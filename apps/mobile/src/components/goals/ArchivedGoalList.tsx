@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Goal } from '@starwend/core';
-import Archive from 'lucide-react-native/icons/archive';
 
 import { EmptyListMessage } from './EmptyListMessage';
 import { GoalCard } from './GoalCard';
@@ -17,7 +16,7 @@ export function ArchivedGoalList({ goals }: ArchivedGoalListProps) {
   if (goals.length === 0) {
     return (
       <EmptyListMessage
-        icon={Archive}
+        icon="archive"
         iconColor={colors.info}
         title="Nothing set aside"
         message="Archive a goal to give it a rest. It waits here until you want it back."

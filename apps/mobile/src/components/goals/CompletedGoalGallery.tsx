@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Goal } from '@starwend/core';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useWindowDimensions } from 'react-native';
 
 import { CompletedGoalTile, TILE_MARGIN } from './CompletedGoalTile';
@@ -24,7 +23,7 @@ export function CompletedGoalGallery({ goals }: CompletedGoalGalleryProps) {
   if (goals.length === 0) {
     return (
       <EmptyListMessage
-        icon={Sparkles}
+        icon="sparkles"
         iconColor={colors.accent}
         title="No constellations yet"
         message="Light every star of a goal, and its constellation is kept here."

@@ -1,5 +1,4 @@
 import type { Goal } from '@starwend/core';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
@@ -7,6 +6,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { GoalCard } from './GoalCard';
 import { useHaptics } from '../../hooks/useHaptics';
 import { colors, shadows, sizes, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
 
 export interface DraggableGoalCardProps {
   goal: Goal;
@@ -62,7 +62,7 @@ export function DraggableGoalCard({
       />
       <GestureDetector gesture={handleGesture}>
         <View aria-hidden style={styles.handle}>
-          <GripVertical size={sizes.icon} color={colors.textPlaceholder} />
+          <Icon name="grip-vertical" size={sizes.icon} color={colors.textPlaceholder} />
         </View>
       </GestureDetector>
     </View>

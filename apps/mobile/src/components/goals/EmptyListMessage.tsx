@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useListPadding } from './useListPadding';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, type IconName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
 
 export interface EmptyListMessageProps {
-  icon: LucideIcon;
+  icon: IconName;
   iconColor: string;
   title: string;
   message: string;

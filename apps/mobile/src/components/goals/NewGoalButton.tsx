@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 
 const ICON_SIZE = 26;
@@ -15,7 +15,7 @@ export function NewGoalButton() {
       onPress={() => router.navigate('/goals/new')}
       style={[styles.button, { bottom: useBottomInset() }]}
     >
-      <Plus size={ICON_SIZE} color={colors.textOnAccent} />
+      <Icon name="plus" size={ICON_SIZE} color={colors.textOnAccent} />
     </PressableScale>
   );
 }

@@ -1,6 +1,5 @@
 import { addDays, type CheckpointState, type PathShape } from '@starwend/core';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
@@ -64,7 +63,7 @@ export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
         </AppText>
       </View>
       <View style={styles.actions}>
-        <Button label="New goal" icon={Plus} onPress={() => router.navigate('/goals/new')} />
+        <Button label="New goal" icon="plus" onPress={() => router.navigate('/goals/new')} />
         <Button
           label="Start from a template"
           variant="plain"

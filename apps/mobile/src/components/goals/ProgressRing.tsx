@@ -1,8 +1,11 @@
+import { Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { colors, sizes, typography } from '../../theme';
+import { createStrokePaint } from '../checkpoint-path/paints';
 import { AppText } from '../ui/AppText';
+import { RasterImage } from '../ui/RasterImage';
 
 export interface ProgressRingProps {
   doneCount: number;
@@ -10,44 +13,41 @@ export interface ProgressRingProps {
   color: string;
 }
 
+const SIZE = sizes.progressRing;
 const STROKE_WIDTH = 4;
-const CENTER = sizes.progressRing / 2;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const DIAMETER = SIZE - STROKE_WIDTH;
+const TOP_DEGREES = -90;
 
-export function ProgressRing({ doneCount, totalCount, color }: ProgressRingProps) {
+export const ProgressRing = memo(function ProgressRing({
+  doneCount,
+  totalCount,
+  color,
+}: ProgressRingProps) {
+  function drawRing(canvas: SkCanvas) {
+    const bounds = Skia.XYWHRect(STROKE_WIDTH / 2, STROKE_WIDTH / 2, DIAMETER, DIAMETER);
+    const arcPaint = createStrokePaint(color, STROKE_WIDTH);
+    arcPaint.setStrokeCap(StrokeCap.Round);
+    canvas.drawOval(bounds, createStrokePaint(colors.border, STROKE_WIDTH));
+    canvas.drawArc(bounds, TOP_DEGREES, (360 * doneCount) / totalCount, false, arcPaint);
+  }
+
   return (
-    <View style={styles.ring}>
-      <Svg width={sizes.progressRing} height={sizes.progressRing} style={styles.arcs}>
-        <Circle {...CIRCLE} stroke={colors.border} />
-        {doneCount > 0 && (
-          <Circle
-            {...CIRCLE}
-            stroke={color}
-            strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * doneCount) / totalCount, CIRCUMFERENCE]}
-          />
-        )}
-      </Svg>
-      <AppText
-        variant="smallStrong"
-        allowFontScaling={false}
-        style={doneCount >= 10 && styles.longCount}
-      >
-        {doneCount}/{totalCount}
-      </AppText>
+    <View>
+      <RasterImage width={SIZE} height={SIZE} pixelsPerPoint={3} draw={drawRing} />
+      <View style={styles.label}>
+        <AppText
+          variant="smallStrong"
+          allowFontScaling={false}
+          style={doneCount >= 10 && styles.longCount}
+        >
+          {doneCount}/{totalCount}
+        </AppText>
+      </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  ring: {
-    width: sizes.progressRing,
-    height: sizes.progressRing,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  label: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   longCount: { fontSize: typography.overline.fontSize },
 });

@@ -1,5 +1,3 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-
 import { summarizeEntry } from './entry-summary';
 import { useEntryDrafts } from '../../hooks/useJournal';
 import { navigateToEntryEditor } from '../../lib/navigation';
@@ -24,7 +22,7 @@ export function DraftCards({ checkpointId }: DraftCardsProps) {
         key={draft.id}
         title="Continue your draft"
         subtitle={summarizeEntry(draft, SUMMARY_LENGTH)}
-        icon={PencilLine}
+        icon="pencil-line"
         iconColor={colors.info}
         onPress={() => navigateToEntryEditor(draft.checkpointId, draft.entryId ?? undefined)}
       />

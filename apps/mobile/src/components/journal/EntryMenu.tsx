@@ -1,6 +1,4 @@
 import type { EntryWithPhotos } from '@starwend/core';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { DeleteEntryDialog } from './DeleteEntryDialog';
@@ -36,12 +34,12 @@ export function EntryMenu({ entry, onClose }: EntryMenuProps) {
       items={[
         {
           title: 'Edit entry',
-          icon: Pencil,
+          icon: 'pencil',
           onPress: () => navigateToEntryEditor(entry.checkpointId, entry.id),
         },
         {
           title: 'Delete entry',
-          icon: Trash,
+          icon: 'trash',
           isDestructive: true,
           onPress: () => setEntryToDelete(entry),
         },

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View, type ViewStyle } from 'react-native';
 
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +14,7 @@ export function EntryMenuButton({ timestamp, onPress, style }: EntryMenuButtonPr
     <View style={style}>
       <IconButton
         label={`Options for entry of ${timestamp}`}
-        icon={Ellipsis}
+        icon="ellipsis"
         variant="plain"
         onPress={onPress}
       />

@@ -1,6 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme';
 import { ActionCard } from '../ui/ActionCard';
@@ -18,9 +15,9 @@ export function RetryCard({ title, onRetry }: RetryCardProps) {
     <ActionCard
       title={title}
       subtitle="Tap to try again"
-      icon={CircleAlert}
+      icon="circle-alert"
       iconColor={colors.overdue}
-      trailingIcon={RotateCw}
+      trailingIcon="rotate-cw"
       onPress={onRetry}
     />
   );

@@ -1,7 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
-
 import { CloudSheet } from './CloudSheet';
 import { useSetCloudConsent } from '../../hooks/useSettings';
 import { colors, goalColors } from '../../theme';
@@ -38,19 +34,19 @@ export function CloudConsentSheet({ onCancel }: CloudConsentSheetProps) {
       </AppText>
       <ListGroup footnote="You can turn it off any time in Settings.">
         <RowContent
-          icon={Eye}
+          icon="eye"
           iconColor={colors.info}
           title="You see it first"
           subtitle="Every request waits for your OK"
         />
         <RowContent
-          icon={ShieldCheck}
+          icon="shield-check"
           iconColor={colors.success}
           title="Your journal stays here"
           subtitle="Notes and photos are never sent"
         />
         <RowContent
-          icon={UserRoundX}
+          icon="user-round-x"
           iconColor={goalColors.violet}
           title="No name, account or ID"
           subtitle="Our server never stores goals"

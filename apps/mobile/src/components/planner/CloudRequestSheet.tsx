@@ -1,5 +1,4 @@
 import type { PlanRequest } from '@starwend/core';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { CloudSheet } from './CloudSheet';
@@ -10,6 +9,7 @@ import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 
 export interface CloudRequestSheetProps {
@@ -34,7 +34,7 @@ export function CloudRequestSheet({ request, onSend, onCancel }: CloudRequestShe
   const footer = (
     <>
       <View style={styles.privacyNote}>
-        <ShieldCheck size={sizes.icon} color={colors.success} />
+        <Icon name="shield-check" size={sizes.icon} color={colors.success} />
         <AppText color={colors.success} style={styles.fill}>
           Your notes and photos are never sent.
         </AppText>

@@ -1,4 +1,3 @@
-import Cloud from 'lucide-react-native/icons/cloud';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
@@ -11,7 +10,7 @@ export function CloudSheet({ children, ...sheetProps }: SheetProps) {
   return (
     <Sheet {...sheetProps}>
       <View style={styles.header}>
-        <IconBadge icon={Cloud} color={colors.info} />
+        <IconBadge icon="cloud" color={colors.info} />
         <SheetHeader title={sheetProps.label} />
       </View>
       {children}

@@ -1,6 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalPlannerAvailability, type PlannerKind } from '../../hooks/usePlanner';
 import { useServices } from '../../providers/services';
@@ -21,7 +18,7 @@ export function PlanFailure({ planner, onChangePlanner }: PlanFailureProps) {
 
   return (
     <MessageState
-      icon={planner === 'cloud' ? CloudOff : CircleAlert}
+      icon={planner === 'cloud' ? 'cloud-off' : 'circle-alert'}
       title={TITLE}
       message="You can space checkpoints evenly now and rename them as you go."
     >

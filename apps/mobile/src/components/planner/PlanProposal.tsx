@@ -1,5 +1,4 @@
 import { getTitleError, type GoalColor, type PlanRequest } from '@starwend/core';
-import ListX from 'lucide-react-native/icons/list-x';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -32,7 +31,7 @@ export function PlanProposal({ request, color, edits, scrollViewRef }: PlanPropo
   if (items.length === 0) {
     return (
       <MessageState
-        icon={ListX}
+        icon="list-x"
         title="No checkpoints left"
         message="Tap Cancel to bring them all back."
       />

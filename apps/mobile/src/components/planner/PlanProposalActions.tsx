@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
 import type { PlanEdits } from '../../hooks/usePlanEdits';
@@ -27,7 +25,7 @@ export function PlanProposalActions({
   onDiscard,
 }: PlanProposalActionsProps) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const acceptProps = { icon: Check, isBusy: isAccepted, onPress: onAccept };
+  const acceptProps = { icon: 'check', isBusy: isAccepted, onPress: onAccept };
 
   if (!edits.isEditing) {
     return (
@@ -36,7 +34,7 @@ export function PlanProposalActions({
         <ButtonRow>
           <Button
             label="Edit"
-            icon={Pencil}
+            icon="pencil"
             variant="secondary"
             size="compact"
             onPress={edits.startEditing}

@@ -1,7 +1,4 @@
 import type { GoalColor, PlanRequest } from '@starwend/core';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 
 import { ILLUSTRATION_SHAPE } from './illustration-shape';
@@ -46,7 +43,7 @@ export function PlannerChoices({ request, color, onChoose, onGenerate }: Planner
           <ActionCard
             title="On-device"
             subtitle="Nothing leaves your phone"
-            icon={Smartphone}
+            icon="smartphone"
             iconColor={goalColors.teal}
             onPress={() => onChoose('local')}
           />
@@ -57,7 +54,7 @@ export function PlannerChoices({ request, color, onChoose, onGenerate }: Planner
               title="Cloud is unavailable"
               titleVariant="heading"
               subtitle="This version of the app works offline only"
-              icon={CloudOff}
+              icon="cloud-off"
               iconColor={colors.textMuted}
             />
           </Card>
@@ -65,7 +62,7 @@ export function PlannerChoices({ request, color, onChoose, onGenerate }: Planner
           <ActionCard
             title="Cloud"
             subtitle="You approve what is sent"
-            icon={Cloud}
+            icon="cloud"
             iconColor={colors.info}
             onPress={() => onChoose('cloud')}
           />

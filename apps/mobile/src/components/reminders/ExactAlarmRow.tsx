@@ -1,5 +1,3 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useRef } from 'react';
 
 import { useOnForeground } from '../../hooks/useAppState';
@@ -28,8 +26,8 @@ export function ExactAlarmRow() {
     <ListRow
       title="On-time delivery"
       subtitle="Reminders can be up to an hour late unless Starwend is allowed under Alarms & reminders."
-      icon={AlarmClock}
-      trailingIcon={ArrowUpRight}
+      icon="alarm-clock"
+      trailingIcon="arrow-up-right"
       onPress={openExactAlarmSettings}
     />
   );

@@ -1,5 +1,4 @@
 import { getCheckpointState, setGoalReminders, type Goal } from '@starwend/core';
-import Sparkle from 'lucide-react-native/icons/sparkle';
 import { StyleSheet } from 'react-native';
 
 import { GoalReminderSwitch } from './GoalReminderSwitch';
@@ -28,7 +27,7 @@ export function GoalReminderCard({ goal }: GoalReminderCardProps) {
         subtitle={
           nextDueDate ? `Next due ${formatters.formatShortDate(nextDueDate)}` : 'Nothing coming up'
         }
-        icon={Sparkle}
+        icon="sparkle"
         iconColor={goalColors[goal.color]}
         isOn={goal.remindersEnabled}
         onChange={(isOn) => setReminders.mutate({ goalId: goal.id, isOn })}

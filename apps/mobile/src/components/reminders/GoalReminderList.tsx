@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Goal } from '@starwend/core';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { GoalReminderCard } from './GoalReminderCard';
@@ -36,7 +35,7 @@ function NewGoalCard() {
     <ActionCard
       title="Plant a goal"
       subtitle="Its switch will appear here."
-      icon={Plus}
+      icon="plus"
       onPress={() => router.navigate('/goals/new')}
     />
   );

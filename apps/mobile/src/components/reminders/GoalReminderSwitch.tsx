@@ -1,5 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-
 import { ReminderSwitch } from './ReminderSwitch';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { SwitchRowProps } from '../ui/SwitchRow';
@@ -17,7 +15,7 @@ export function GoalReminderSwitch({ onChange, ...rowProps }: SwitchRowProps) {
 
   return (
     <ReminderSwitch
-      icon={Bell}
+      icon="bell"
       subtitle="The day before and on the day"
       {...rowProps}
       onChange={handleChange}

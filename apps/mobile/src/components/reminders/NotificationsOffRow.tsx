@@ -1,6 +1,3 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import BellOff from 'lucide-react-native/icons/bell-off';
-
 import { useOpenSystemSettings } from '../../hooks/useSystemSettings';
 import { colors } from '../../theme';
 import { ListRow } from '../ui/ListRow';
@@ -19,9 +16,9 @@ export function NotificationsOffRow({ title }: NotificationsOffRowProps) {
     <ListRow
       title={title}
       subtitle={NOTIFICATIONS_OFF_MESSAGE}
-      icon={BellOff}
+      icon="bell-off"
       iconColor={colors.overdue}
-      trailingIcon={ArrowUpRight}
+      trailingIcon="arrow-up-right"
       onPress={openSettings.mutate}
     />
   );

@@ -1,5 +1,4 @@
 import { hasActiveReminders } from '@starwend/core';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { Platform } from 'react-native';
 
 import { ExactAlarmRow } from './ExactAlarmRow';
@@ -30,7 +29,7 @@ export function ReminderDeliveryNotice() {
         <ListRow
           title="Allow notifications"
           subtitle={NOTIFICATIONS_OFF_MESSAGE}
-          icon={BellOff}
+          icon="bell-off"
           iconColor={colors.overdue}
           onPress={requestPermission.mutate}
         />

@@ -1,5 +1,4 @@
 import { isReminderOfferDue, setGoalReminders, type Goal } from '@starwend/core';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { NOTIFICATIONS_OFF_MESSAGE } from './NotificationsOffRow';
@@ -41,7 +40,7 @@ export function ReminderOfferCard({ goal, style }: ReminderOfferCardProps) {
   function confirmReminders() {
     dismissOffer();
     const time = formatTime(settings.checkpointReminderTime);
-    showToast({ message: `Reminders will arrive at ${time}`, icon: BellRing });
+    showToast({ message: `Reminders will arrive at ${time}`, icon: 'bell-ring' });
   }
 
   function acceptOffer() {
@@ -65,7 +64,7 @@ export function ReminderOfferCard({ goal, style }: ReminderOfferCardProps) {
             ? NOTIFICATIONS_OFF_MESSAGE
             : 'A reminder the day before each checkpoint, and on the day.'
         }
-        icon={BellRing}
+        icon="bell-ring"
       />
       <View style={styles.buttons}>
         <ButtonRow>

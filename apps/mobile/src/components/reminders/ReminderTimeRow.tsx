@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
 import { TimePickerSheet } from './TimePickerSheet';
@@ -28,7 +27,7 @@ export function ReminderTimeRow({ setting }: ReminderTimeRowProps) {
     <>
       <ListRow
         title="Time"
-        icon={Clock}
+        icon="clock"
         value={formatTime(time)}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -1,7 +1,5 @@
 import { toLocalDate } from '@starwend/core';
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { DeleteAllDataDialog } from './DeleteAllDataDialog';
@@ -21,7 +19,7 @@ export function DataSettings() {
       <ListGroup title="Your data">
         <ListRow
           title="Back up and restore"
-          icon={ArchiveRestore}
+          icon="archive-restore"
           iconColor={goalColors.teal}
           value={
             lastBackupAt
@@ -32,7 +30,7 @@ export function DataSettings() {
         />
         <ListRow
           title="Erase all data"
-          icon={Trash2}
+          icon="trash-2"
           trailingIcon={null}
           isDestructive
           onPress={() => setIsConfirming(true)}

@@ -1,7 +1,3 @@
-import Vibrate from 'lucide-react-native/icons/vibrate';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import Wind from 'lucide-react-native/icons/wind';
-
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { useIsMotionReduced } from '../../providers/MotionProvider';
 import { goalColors } from '../../theme';
@@ -17,14 +13,14 @@ export function FeedbackSettings() {
     <ListGroup title="Sound and motion">
       <SwitchRow
         title="Sound"
-        icon={Volume2}
+        icon="volume-2"
         iconColor={goalColors.violet}
         isOn={soundOn}
         onChange={(isOn) => updateSettings.mutate({ soundOn: isOn })}
       />
       <SwitchRow
         title="Haptics"
-        icon={Vibrate}
+        icon="vibrate"
         iconColor={goalColors.violet}
         isOn={hapticsOn}
         onChange={(isOn) => updateSettings.mutate({ hapticsOn: isOn })}
@@ -32,7 +28,7 @@ export function FeedbackSettings() {
       <SwitchRow
         title="Reduced motion"
         subtitle={isReducedBySystem ? 'Already on in system settings' : undefined}
-        icon={Wind}
+        icon="wind"
         iconColor={goalColors.violet}
         isOn={reduceMotion}
         onChange={(isOn) => updateSettings.mutate({ reduceMotion: isOn })}

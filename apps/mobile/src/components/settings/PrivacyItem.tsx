@@ -1,12 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../theme';
+import { colors, spacing, type IconName } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
 
 export interface PrivacyItemProps {
-  icon: LucideIcon;
+  icon: IconName;
   iconColor: string;
   title: string;
   text: string;

@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import Activity from 'lucide-react-native/icons/activity';
-import Cloud from 'lucide-react-native/icons/cloud';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { useSetCloudConsent, useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { colors } from '../../theme';
@@ -19,7 +16,7 @@ export function PrivacySettings() {
       <SwitchRow
         title="Cloud AI"
         subtitle="Asks before every request"
-        icon={Cloud}
+        icon="cloud"
         iconColor={colors.info}
         isOn={cloudAiConsent}
         onChange={setCloudConsent.mutate}
@@ -27,7 +24,7 @@ export function PrivacySettings() {
       <SwitchRow
         title="Anonymous diagnostics"
         subtitle="A random ID and nothing else"
-        icon={Activity}
+        icon="activity"
         iconColor={colors.info}
         isOn={diagnosticsOn}
         onChange={(isOn) => updateSettings.mutate({ diagnosticsOn: isOn })}
@@ -35,7 +32,7 @@ export function PrivacySettings() {
       <ListRow
         title="Your privacy"
         subtitle="What stays on this phone"
-        icon={ShieldCheck}
+        icon="shield-check"
         iconColor={colors.info}
         onPress={() => router.navigate('/settings/privacy')}
       />

@@ -1,7 +1,5 @@
 import { hasActiveReminders, type Goal } from '@starwend/core';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { useGoals } from '../../hooks/useGoals';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
@@ -30,7 +28,7 @@ export function ReminderSettings() {
       <ReminderSwitch
         title="Daily reminder"
         subtitle={isPaused ? 'Paused until a goal is active' : undefined}
-        icon={Bell}
+        icon="bell"
         isOn={dailyReminderOn}
         onChange={(isOn) => updateSettings.mutate({ dailyReminderOn: isOn })}
       />
@@ -40,7 +38,7 @@ export function ReminderSettings() {
       ) : (
         <ListRow
           title="Checkpoint reminders"
-          icon={CalendarClock}
+          icon="calendar-clock"
           value={goals && formatReminderGoalCount(goals)}
           onPress={() => router.navigate('/settings/reminders')}
         />

@@ -1,11 +1,3 @@
-import Activity from 'lucide-react-native/icons/activity';
-import Bell from 'lucide-react-native/icons/bell';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Share from 'lucide-react-native/icons/share';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-
 import { colors } from '../../theme';
 
 export const PRIVACY_SECTIONS = [
@@ -14,17 +6,17 @@ export const PRIVACY_SECTIONS = [
     iconColor: colors.success,
     items: [
       {
-        icon: BookOpen,
+        icon: 'book-open',
         title: 'Goals and journal',
         text: 'Your goals, notes and photo stamps are stored here. Photos are saved without their location.',
       },
       {
-        icon: Bell,
+        icon: 'bell',
         title: 'Reminders',
         text: 'Your phone schedules them. They name a checkpoint and its goal, and never show your notes.',
       },
       {
-        icon: Smartphone,
+        icon: 'smartphone',
         title: 'On-device planning',
         text: 'On phones that support it, a plan is drafted without sending anything.',
       },
@@ -35,22 +27,22 @@ export const PRIVACY_SECTIONS = [
     iconColor: colors.info,
     items: [
       {
-        icon: Cloud,
+        icon: 'cloud',
         title: 'Cloud AI',
         text: "Off until you turn it on. Each time you tap Send, one goal's title, destination, dates and rhythm, and your language, go to our server and its AI provider. Notes and photos are never sent.",
       },
       {
-        icon: Activity,
+        icon: 'activity',
         title: 'Anonymous diagnostics',
         text: 'Off until you turn it on. A random ID is sent at most once a day. Erasing all data makes a new one.',
       },
       {
-        icon: Share,
+        icon: 'share',
         title: 'Files you export',
         text: "Backups and calendar files go only where you put them. They aren't encrypted, so keep them somewhere you trust.",
       },
       {
-        icon: CloudUpload,
+        icon: 'cloud-upload',
         title: "Your phone's own backups",
         text: "If your phone backs up to iCloud, Google or a computer, that backup can include Starwend's data. You control this in system settings.",
       },

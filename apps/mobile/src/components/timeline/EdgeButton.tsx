@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,6 +5,7 @@ import { MAX_FONT_SCALE } from './band-metrics';
 import { projectDay, type TimeProjection } from './time-projection';
 import { radii, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 
 export interface EdgeButtonProps {
@@ -21,13 +20,11 @@ export interface EdgeButtonProps {
   onPress: () => void;
 }
 
-const icons = { left: ChevronLeft, right: ChevronRight };
 const FADE_DISTANCE = 12;
 
 /** Points toward `day`. It shows only while that day is beyond the viewport's edge on `side`. */
 export function EdgeButton({ side, day, projection, ...props }: EdgeButtonProps) {
   const { label, text, color, backgroundColor, centerY, onPress } = props;
-  const Icon = icons[side];
 
   const visibilityStyle = useAnimatedStyle(() => {
     const x = projectDay(day, projection);
@@ -50,7 +47,7 @@ export function EdgeButton({ side, day, projection, ...props }: EdgeButtonProps)
     >
       <PressableScale label={label} onPress={onPress} style={styles.button}>
         <View style={[styles.pill, pillStyles[side], { backgroundColor }]}>
-          <Icon size={sizes.iconSmall} color={color} />
+          <Icon name={`chevron-${side}`} size={sizes.iconSmall} color={color} />
           <AppText variant="overline" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {text}
           </AppText>

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_FONT_SCALE } from './band-metrics';
@@ -29,8 +27,8 @@ export function TimelineHeader() {
           Your sky
         </AppText>
       </View>
-      <IconButton label="Journal" icon={BookOpen} onPress={() => router.navigate('/journal')} />
-      <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+      <IconButton label="Journal" icon="book-open" onPress={() => router.navigate('/journal')} />
+      <IconButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { colors, getTint, radii, shadows, sizes, spacing } from '../../theme';
+import { colors, getTint, radii, shadows, sizes, spacing, type IconName } from '../../theme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'muted' | 'link';
 
@@ -12,7 +12,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'compact';
-  icon?: LucideIcon;
+  icon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -50,7 +50,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'regular',
-  icon: Icon,
+  icon,
   disabled,
   isBusy = false,
   style,
@@ -66,7 +66,7 @@ export function Button({
       style={[styles.button, styles[size], container, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={textColor} />}
-      {Icon && !isBusy && <Icon size={sizes.iconMedium} color={iconColor} />}
+      {icon && !isBusy && <Icon name={icon} size={sizes.iconMedium} color={iconColor} />}
       <AppText variant="bodyStrong" color={textColor} align="center" style={styles.label}>
         {label}
       </AppText>

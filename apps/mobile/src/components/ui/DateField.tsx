@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@starwend/core';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { DatePickerSheet } from './date-picker/DatePickerSheet';
 import { Field, getInputBoxStyle } from './Field';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { useDateFormatters } from '../../providers/CalendarProvider';
 import { colors, sizes, spacing } from '../../theme';
@@ -28,7 +28,7 @@ export function DateField({ label, value, onChange, hasError = false }: DateFiel
         onPress={() => setIsPickerOpen(true)}
         style={[getInputBoxStyle({ isFocused: isPickerOpen, hasError }), styles.button]}
       >
-        <Calendar size={sizes.iconMedium} color={colors.textMuted} />
+        <Icon name="calendar" size={sizes.iconMedium} color={colors.textMuted} />
         <AppText variant="input" style={styles.value}>
           {formatDate(value)}
         </AppText>

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-
 import { Button } from './Button';
 import { MessageState } from './MessageState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -19,7 +17,7 @@ export function ErrorState({
   useAnnouncement(title);
 
   return (
-    <MessageState icon={CircleAlert} iconColor={colors.overdue} title={title} message={message}>
+    <MessageState icon="circle-alert" iconColor={colors.overdue} title={title} message={message}>
       <Button label="Try again" onPress={onRetry} />
     </MessageState>
   );

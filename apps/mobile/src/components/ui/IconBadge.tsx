@@ -1,17 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radii, sizes } from '../../theme';
+import { Icon } from './Icon';
+import { getTint, radii, sizes, type IconName } from '../../theme';
 
 export interface IconBadgeProps {
-  icon: LucideIcon;
+  icon: IconName;
   color: string;
 }
 
-export function IconBadge({ icon: Icon, color }: IconBadgeProps) {
+export function IconBadge({ icon, color }: IconBadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: getTint(color) }]}>
-      <Icon size={sizes.iconMedium} color={color} />
+      <Icon name={icon} size={sizes.iconMedium} color={color} />
     </View>
   );
 }

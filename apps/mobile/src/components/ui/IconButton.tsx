@@ -1,12 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { colors, radii, sizes } from '../../theme';
+import { colors, radii, sizes, type IconName } from '../../theme';
 
 export interface IconButtonProps {
   label: string;
-  icon: LucideIcon;
+  icon: IconName;
   onPress: () => void;
   /** A plain button has no circle, for use inside a card or a row. */
   variant?: 'filled' | 'plain';
@@ -15,7 +15,7 @@ export interface IconButtonProps {
 
 export function IconButton({
   label,
-  icon: Icon,
+  icon,
   onPress,
   variant = 'filled',
   disabled,
@@ -29,7 +29,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, isFilled && styles.filled]}
     >
-      <Icon size={sizes.icon} color={isFilled ? colors.text : colors.textMuted} />
+      <Icon name={icon} size={sizes.icon} color={isFilled ? colors.text : colors.textMuted} />
     </PressableScale>
   );
 }

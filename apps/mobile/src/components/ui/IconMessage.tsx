@@ -1,11 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { applyOpacity, colors, getTint, radii, sizes, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { applyOpacity, colors, getTint, radii, sizes, spacing, type IconName } from '../../theme';
 
 export interface IconMessageProps {
-  icon: LucideIcon;
+  icon: IconName;
   iconColor?: string;
   title: string;
   message: string;
@@ -15,12 +15,7 @@ const BADGE_SIZE = 72;
 const ICON_SIZE = 30;
 
 /** A large round icon above a centered heading and message. */
-export function IconMessage({
-  icon: Icon,
-  iconColor = colors.info,
-  title,
-  message,
-}: IconMessageProps) {
+export function IconMessage({ icon, iconColor = colors.info, title, message }: IconMessageProps) {
   const badgeStyle = {
     backgroundColor: getTint(iconColor),
     boxShadow: `0 0 44px ${applyOpacity(iconColor, 0.22)}`,
@@ -29,7 +24,7 @@ export function IconMessage({
   return (
     <View style={styles.container}>
       <View style={[styles.badge, badgeStyle]}>
-        <Icon size={ICON_SIZE} color={iconColor} />
+        <Icon name={icon} size={ICON_SIZE} color={iconColor} />
       </View>
       <AppText role="heading" variant="title" align="center" style={styles.text}>
         {title}

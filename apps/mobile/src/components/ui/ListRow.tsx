@@ -1,17 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { RowContent, type RowProps } from './RowContent';
-import { colors, sizes } from '../../theme';
+import { colors, sizes, type IconName } from '../../theme';
 
 export interface ListRowProps extends RowProps {
   onPress: () => void;
   value?: string;
   /** `null` hides the default chevron. */
-  trailingIcon?: LucideIcon | null;
+  trailingIcon?: IconName | null;
   isDestructive?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -23,7 +22,7 @@ const destructiveColors = { iconColor: colors.danger, titleColor: colors.danger 
 export function ListRow({
   onPress,
   value,
-  trailingIcon: TrailingIcon = ChevronRight,
+  trailingIcon = 'chevron-right',
   isDestructive,
   disabled,
   style,
@@ -43,7 +42,9 @@ export function ListRow({
             {value}
           </AppText>
         )}
-        {TrailingIcon && <TrailingIcon size={sizes.iconMedium} color={colors.textMuted} />}
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={sizes.iconMedium} color={colors.textMuted} />
+        )}
       </RowContent>
     </PressableScale>
   );

@@ -1,5 +1,3 @@
-import Telescope from 'lucide-react-native/icons/telescope';
-
 import { Button } from './Button';
 import { MessageState } from './MessageState';
 import { navigateHome } from '../../lib/navigation';
@@ -14,7 +12,7 @@ export function NotFoundState({
   message = 'It may have been deleted.',
 }: NotFoundStateProps) {
   return (
-    <MessageState icon={Telescope} title={title} message={message}>
+    <MessageState icon="telescope" title={title} message={message}>
       <Button label="Back to your sky" onPress={navigateHome} />
     </MessageState>
   );

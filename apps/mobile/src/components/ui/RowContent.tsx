@@ -1,15 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing, type IconName } from '../../theme';
 
 export interface RowProps {
   title: string;
   subtitle?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   iconColor?: string;
   titleColor?: string;
   titleVariant?: 'body' | 'heading';

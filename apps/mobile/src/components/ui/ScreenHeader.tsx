@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,8 +13,8 @@ export interface ScreenHeaderProps extends PropsWithChildren {
 }
 
 const exitButtons = {
-  back: { label: 'Back', icon: ChevronLeft },
-  close: { label: 'Close', icon: X },
+  back: { label: 'Back', icon: 'chevron-left' },
+  close: { label: 'Close', icon: 'x' },
 };
 
 /** `children` are the buttons at the end. */

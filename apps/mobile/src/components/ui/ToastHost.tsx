@@ -1,6 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -15,6 +13,7 @@ import Animated, {
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { dismissToast, TOAST_DURATION_MS, useToastStore, type Toast } from '../../lib/toast-store';
 import { colors, motion, radii, shadows, sizes, spacing } from '../../theme';
 
@@ -23,8 +22,8 @@ export interface ToastHostProps {
 }
 
 const variants = {
-  success: { icon: Check, color: colors.accent },
-  error: { icon: CircleAlert, color: colors.danger },
+  success: { icon: 'check', color: colors.accent },
+  error: { icon: 'circle-alert', color: colors.danger },
 };
 
 function CountdownBar({ expiresAt }: Pick<Toast, 'expiresAt'>) {
@@ -48,12 +47,14 @@ function CountdownBar({ expiresAt }: Pick<Toast, 'expiresAt'>) {
 }
 
 function ToastCard({ message, variant = 'success', icon, actions = [], expiresAt }: Toast) {
-  const Icon = icon ?? variants[variant].icon;
-
   return (
     <Animated.View entering={FadeInDown.duration(motion.normalMs)} style={styles.toast}>
       <View style={styles.message}>
-        <Icon size={sizes.iconMedium} color={variants[variant].color} />
+        <Icon
+          name={icon ?? variants[variant].icon}
+          size={sizes.iconMedium}
+          color={variants[variant].color}
+        />
         <AppText role="alert" style={styles.messageText}>
           {message}
         </AppText>

@@ -1,5 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
-
 import { MessageState } from '../../ui/MessageState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -9,7 +7,7 @@ export function ArchivedJournalScreen() {
     <Screen>
       <ScreenHeader />
       <MessageState
-        icon={Archive}
+        icon="archive"
         title="This goal is archived"
         message="Restore the goal to write in its journal again."
       />

@@ -1,4 +1,3 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -34,7 +33,7 @@ export function EditorFooter({
         {isKeyboardVisible && (
           <IconButton
             label="Add photo"
-            icon={ImagePlus}
+            icon="image-plus"
             disabled={!canAddPhoto}
             onPress={onAddPhoto}
           />

@@ -1,5 +1,4 @@
 import { MAX_PHOTO_COUNT, type EntryEditorState, type EntryTarget } from '@starwend/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 
 import { EditorFooter } from './EditorFooter';
@@ -58,7 +57,7 @@ export function EntryEditor({ target, initialState, ...headingProps }: EntryEdit
         {target.entryId !== null && (
           <IconButton
             label="Delete entry"
-            icon={Trash}
+            icon="trash"
             onPress={() => setDeletionStep('confirming')}
           />
         )}

@@ -1,5 +1,4 @@
 import { MAX_PHOTO_COUNT } from '@starwend/core';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -31,7 +30,7 @@ export function PhotoField({ paths, isImporting, onAdd, onRemove }: PhotoFieldPr
         label="Add photo"
         variant="secondary"
         size="compact"
-        icon={ImagePlus}
+        icon="image-plus"
         disabled={isAtLimit}
         isBusy={isImporting}
         onPress={onAdd}

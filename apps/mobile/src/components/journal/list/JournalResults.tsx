@@ -1,5 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Search from 'lucide-react-native/icons/search';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -52,7 +50,7 @@ export const JournalResults = memo(function JournalResults({ searchQuery }: Jour
     return (
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <MessageState
-          icon={Search}
+          icon="search"
           title={NO_MATCH_TITLE}
           message="Try another word from a note, a checkpoint or a goal."
         />
@@ -62,7 +60,7 @@ export const JournalResults = memo(function JournalResults({ searchQuery }: Jour
   if (isEmpty && drafts.length === 0) {
     return (
       <MessageState
-        icon={BookOpen}
+        icon="book-open"
         iconColor={colors.accent}
         title="Your story starts here"
         message="Open a goal and tap any star to add a note or photos. Only you can see them."

@@ -1,11 +1,10 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../../theme';
 import { AppTextInput } from '../../ui/AppTextInput';
 import { getInputBoxStyle } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 
 export interface SearchFieldProps {
@@ -20,7 +19,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
 
   return (
     <View style={[getInputBoxStyle({ isFocused, hasError: false }), styles.box]}>
-      <Search size={sizes.iconMedium} color={colors.textMuted} />
+      <Icon name="search" size={sizes.iconMedium} color={colors.textMuted} />
       <AppTextInput
         role="searchbox"
         label={LABEL}
@@ -35,7 +34,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton label="Clear search" icon={X} variant="plain" onPress={() => onChange('')} />
+        <IconButton label="Clear search" icon="x" variant="plain" onPress={() => onChange('')} />
       )}
     </View>
   );

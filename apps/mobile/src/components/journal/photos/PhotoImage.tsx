@@ -1,11 +1,11 @@
 import { Image, type ImageProps } from 'expo-image';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../providers/services';
 import { colors, motion, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
 
 export interface PhotoImageProps extends Pick<
   ImageProps,
@@ -24,7 +24,7 @@ export function PhotoImage({ path, ...imageProps }: PhotoImageProps) {
   if (failedPath === path) {
     return (
       <View style={styles.placeholder}>
-        <ImageOff size={sizes.icon} color={colors.textMuted} />
+        <Icon name="image-off" size={sizes.icon} color={colors.textMuted} />
         <AppText
           variant="small"
           color={colors.textMuted}

@@ -1,10 +1,10 @@
 import { MAX_PHOTO_COUNT } from '@starwend/core';
 import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from './PhotoImage';
 import { colors, radii, sizes, spacing } from '../../../theme';
+import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 
 export interface PhotoThumbnailsProps {
@@ -40,7 +40,7 @@ export function PhotoThumbnails({ paths, onRemove }: PhotoThumbnailsProps) {
               style={styles.removeButton}
             >
               <View style={styles.removeBadge}>
-                <X size={sizes.iconSmall} color={colors.highlight} strokeWidth={2.5} />
+                <Icon name="x" size={sizes.iconSmall} color={colors.highlight} />
               </View>
             </PressableScale>
           )}

@@ -1,6 +1,4 @@
 import type { EntryWithPhotos } from '@starwend/core';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -29,7 +27,7 @@ export function CollapsibleEntryCard({ entry, onOpenMenu }: CollapsibleEntryCard
   const toggle = useToggleEntryCollapsed();
   const timestamp = useDateFormatters().formatTimestamp(entry.createdAt);
   const summary = entry.collapsed ? summarizeEntry(entry, SUMMARY_LENGTH) : undefined;
-  const Chevron = entry.collapsed ? ChevronDown : ChevronUp;
+  const chevron = entry.collapsed ? 'chevron-down' : 'chevron-up';
 
   return (
     <Animated.View layout={collapseTransition} style={useCardStyle()}>
@@ -45,7 +43,7 @@ export function CollapsibleEntryCard({ entry, onOpenMenu }: CollapsibleEntryCard
           </AppText>
           {summary !== undefined && <AppText numberOfLines={1}>{summary}</AppText>}
         </View>
-        <Chevron size={sizes.icon} color={colors.textMuted} />
+        <Icon name={chevron} size={sizes.icon} color={colors.textMuted} />
       </PressableScale>
       {!entry.collapsed && (
         <View style={styles.body}>

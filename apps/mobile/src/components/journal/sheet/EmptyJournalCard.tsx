@@ -1,6 +1,3 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
-
 import { colors } from '../../../theme';
 import { ActionCard } from '../../ui/ActionCard';
 import { Card } from '../../ui/Card';
@@ -15,7 +12,7 @@ export function EmptyJournalCard({ onAddEntry }: EmptyJournalCardProps) {
   if (!onAddEntry) {
     return (
       <Card>
-        <RowContent title="No entries here" icon={NotebookPen} iconColor={colors.textMuted} />
+        <RowContent title="No entries here" icon="notebook-pen" iconColor={colors.textMuted} />
       </Card>
     );
   }
@@ -24,8 +21,8 @@ export function EmptyJournalCard({ onAddEntry }: EmptyJournalCardProps) {
     <ActionCard
       title="Add a note or photos"
       subtitle="Only you can see them"
-      icon={NotebookPen}
-      trailingIcon={Plus}
+      icon="notebook-pen"
+      trailingIcon="plus"
       onPress={onAddEntry}
     />
   );

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../../lib/formatters';
@@ -19,7 +18,7 @@ export function JournalSectionHeader({ entryCount, onAddEntry }: JournalSectionH
         {entryCount === 0 ? 'Journal' : `Journal · ${formatNumber(entryCount)}`}
       </AppText>
       {onAddEntry && (
-        <Button label="Add entry" variant="link" size="compact" icon={Plus} onPress={onAddEntry} />
+        <Button label="Add entry" variant="link" size="compact" icon="plus" onPress={onAddEntry} />
       )}
     </View>
   );

@@ -1,7 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
@@ -28,20 +24,20 @@ export function PhotoControls({
       {photoCount > 1 && (
         <IconButton
           label="Previous photo"
-          icon={ChevronLeft}
+          icon="chevron-left"
           disabled={index === 0}
           onPress={() => onShowPhoto(index - 1)}
         />
       )}
       <IconButton
         label={isZoomed ? 'Zoom out' : 'Zoom in'}
-        icon={isZoomed ? ZoomOut : ZoomIn}
+        icon={isZoomed ? 'zoom-out' : 'zoom-in'}
         onPress={onToggleZoom}
       />
       {photoCount > 1 && (
         <IconButton
           label="Next photo"
-          icon={ChevronRight}
+          icon="chevron-right"
           disabled={index === photoCount - 1}
           onPress={() => onShowPhoto(index + 1)}
         />

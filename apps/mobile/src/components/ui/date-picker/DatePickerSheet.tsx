@@ -1,7 +1,4 @@
 import { addMonths, getMonthStart, type CalendarDate } from '@starwend/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +11,7 @@ import { Sheet } from '../Sheet';
 import { SheetHeader } from '../SheetHeader';
 import { DayGrid } from './DayGrid';
 import { MonthGrid } from './MonthGrid';
+import { Icon } from '../Icon';
 
 export interface DatePickerSheetProps {
   title: string;
@@ -71,17 +69,17 @@ export function DatePickerSheet({
           <AppText variant="heading" color={colors.accent} style={styles.pageTitleText}>
             {pageTitle}
           </AppText>
-          <ChevronsUpDown size={sizes.iconMedium} color={colors.accent} />
+          <Icon name="chevrons-up-down" size={sizes.iconMedium} color={colors.accent} />
         </PressableScale>
         <IconButton
           label={`Previous ${pageUnit}`}
-          icon={ChevronLeft}
+          icon="chevron-left"
           disabled={getPage(visibleMonth) <= getPage(minDate)}
           onPress={() => setVisibleMonth(addMonths(visibleMonth, -monthCount))}
         />
         <IconButton
           label={`Next ${pageUnit}`}
-          icon={ChevronRight}
+          icon="chevron-right"
           disabled={getPage(visibleMonth) >= getPage(maxDate)}
           onPress={() => setVisibleMonth(addMonths(visibleMonth, monthCount))}
         />

@@ -67,4 +67,4 @@ writeImage('adaptive-background', 512, BACKGROUND);
 writeImage('adaptive-foreground', 512, drawMark(0.62, 'color'));
 writeImage('adaptive-monochrome', 512, drawMark(0.62, 'monochrome'));
 writeImage('splash', 800, drawMark(0.8, 'color'));
-writeImage('notification', 96, drawSparkle(512, 512, 480, colors.highlight));
+writeImage('marker', 96, drawSparkle(512, 512, 480, colors.highlight));
