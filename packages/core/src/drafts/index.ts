@@ -1,5 +1,5 @@
 export { copyGoalToDraft, createBlankDraft, createEditDraft } from './creation';
-export { hasDraftChanges, type DraftCheckpoint, type DraftContext, type GoalDraft } from './draft';
+export { hasDraftChanges, type DraftContext, type GoalDraft } from './draft';
 export * from './edits';
 export { generateCheckpointDates } from './generator';
 export * from './history';

@@ -25,7 +25,7 @@ export interface PathNode {
 }
 
 /** Returns the start point followed by one node per checkpoint. */
-export function getPathNodes(shape: PathShape): PathNode[] {
+function getPathNodes(shape: PathShape): PathNode[] {
   const dates = shape.checkpoints.map(({ dueDate }) => dueDate);
   const offsets = computeCrossOffsets(shape.id, dates);
 

@@ -5,7 +5,6 @@ export {
   loadEntryEditorState,
   setDraftPhotos,
   updateEntryDraft,
-  type EntryDraft,
   type EntryEditorState,
 } from './drafts';
 export * from './entries';

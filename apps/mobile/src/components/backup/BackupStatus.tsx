@@ -8,8 +8,8 @@ import { IconMessage, type IconMessageProps } from '../ui/IconMessage';
 
 const MAX_RECENT_AGE_DAYS = 30;
 
-const dueIcon = { icon: 'archive', iconColor: colors.accent };
-const recentIcon = { icon: 'shield-check', iconColor: colors.success };
+const dueIcon = { icon: 'archive', iconColor: colors.accent } as const;
+const recentIcon = { icon: 'shield-check', iconColor: colors.success } as const;
 
 function useStatusMessage(): IconMessageProps {
   const { lastBackupAt } = useSettings();

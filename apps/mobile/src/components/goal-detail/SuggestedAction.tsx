@@ -49,7 +49,7 @@ export function SuggestedAction({ goal, status }: SuggestedActionProps) {
       onPress: () => navigateToGoalSummary(goal.id),
     },
     archived: { label: 'Restore goal', icon: 'archive-restore', onPress: restoreFromArchive },
-  };
+  } as const;
 
   return (
     <>

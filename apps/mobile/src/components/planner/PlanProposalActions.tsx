@@ -25,7 +25,7 @@ export function PlanProposalActions({
   onDiscard,
 }: PlanProposalActionsProps) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const acceptProps = { icon: 'check', isBusy: isAccepted, onPress: onAccept };
+  const acceptProps = { icon: 'check', isBusy: isAccepted, onPress: onAccept } as const;
 
   if (!edits.isEditing) {
     return (

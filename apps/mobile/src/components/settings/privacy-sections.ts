@@ -48,4 +48,4 @@ export const PRIVACY_SECTIONS = [
       },
     ],
   },
-];
+] as const;

@@ -15,7 +15,7 @@ export interface ScreenHeaderProps extends PropsWithChildren {
 const exitButtons = {
   back: { label: 'Back', icon: 'chevron-left' },
   close: { label: 'Close', icon: 'x' },
-};
+} as const;
 
 /** `children` are the buttons at the end. */
 export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderProps) {

@@ -24,7 +24,7 @@ export interface ToastHostProps {
 const variants = {
   success: { icon: 'check', color: colors.accent },
   error: { icon: 'circle-alert', color: colors.danger },
-};
+} as const;
 
 function CountdownBar({ expiresAt }: Pick<Toast, 'expiresAt'>) {
   const remainingFraction = useSharedValue(1);

@@ -7,6 +7,7 @@ import { useDateFormatters } from '../../../providers/CalendarProvider';
 import { colors, motion, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { useCardStyle } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { summarizeEntry } from '../entry-summary';
 import { EntryMenuButton } from '../EntryMenuButton';
