@@ -14,6 +14,8 @@ describe('parseCheckpointList', () => {
     '\n \n\u00a0\n',
     '\n,,\n',
     '\n---\n',
+    '\n***\n',
+    '\n===\n',
     '\n-\n',
     '\n```text\n',
   ])('splits lines at %j', (separator) => {
@@ -47,16 +49,45 @@ describe('parseCheckpointList', () => {
     '* [x] ',
     '1. [X] ',
     '- [ ] 1. ',
+    '> - ',
+    '• ☐ ',
+    '1. ✅ ',
+    '- [✓] ',
+    'o\t',
+    '\uf0a7\t',
+    '◆ ',
+    '➢ ',
+    '🔹 ',
+    '▶️ ',
+    '-> ',
+    '1.) ',
+    '1- ',
+    '1.2. ',
+    'II. ',
+    '① ',
+    '🔟 ',
+    '１．',
+    '| 1 | ',
+    'FALSE\t',
   ])('removes the list marker %j', (marker) => {
     expect(parseTitles(`${marker}Run\n${marker}5 km run`)).toEqual(['Run', '5 km run']);
   });
 
-  it.each(['-Run', '1.Run', '1 - Run', '1: Run', '**Run**', 'Run,', 'Run\0', '| Run | |'])(
-    'reads %j as "Run"',
-    (line) => {
-      expect(parseTitles(line)).toEqual(['Run']);
-    },
-  );
+  it.each([
+    '-Run',
+    '1.Run',
+    '1 - Run',
+    '1: Run',
+    '**Run**',
+    '*Run*',
+    '~~Run~~',
+    '`Run`',
+    'Run,',
+    'Run\0',
+    '| Run | |',
+  ])('reads %j as "Run"', (line) => {
+    expect(parseTitles(line)).toEqual(['Run']);
+  });
 
   it.each([
     '5 km run',
@@ -68,6 +99,10 @@ describe('parseCheckpointList', () => {
     '-5 kg',
     '+10 kg squat',
     '100',
+    '10-minute walk',
+    '3*10 squats, 4*8 lunges',
+    '🏃 Run',
+    'Drop by',
     '#1 priority',
     'A. Smith interview',
     'Read "Emma", then rest',
@@ -85,21 +120,40 @@ describe('parseCheckpointList', () => {
     expect(parseCheckpointList(title)).toEqual([{ title, dueDate: null }]);
   });
 
-  it.each([' ', '\u00a0', '\t', ',', ', ', ';', ': ', '-', ' - ', ' – ', '—', ' | '])(
-    'reads a date at either end that is set off by %j',
-    (separator) => {
-      const expected = { title: '5 km run', dueDate: '2025-03-01' };
+  it.each([
+    ' ',
+    '\u00a0',
+    '\t',
+    ',',
+    ', ',
+    ';',
+    ': ',
+    '-',
+    ' - ',
+    ' – ',
+    '—',
+    ' | ',
+    ' → ',
+    ' -> ',
+    ' · ',
+    '：',
+  ])('reads a date at either end that is set off by %j', (separator) => {
+    const expected = { title: '5 km run', dueDate: '2025-03-01' };
 
-      expect(
-        parseCheckpointList(`2025-03-01${separator}5 km run\n5 km run${separator}2025-03-01`),
-      ).toEqual([expected, expected]);
-    },
-  );
+    expect(
+      parseCheckpointList(`2025-03-01${separator}5 km run\n5 km run${separator}2025-03-01`),
+    ).toEqual([expected, expected]);
+  });
 
   it.each([
     'Run (2025-03-01)',
     'Run(2025-03-01)',
     '(2025-03-01) Run',
+    'Run（2025-03-01）',
+    'Run (due 2025-03-01)',
+    'Run by 2025-03-01',
+    '- [ ] Run 📅 2025-03-01',
+    '\u202a2025-03-01\u202c Run',
     '[2025-03-01] Run',
     '- [ ] 2025-03-01: Run',
     '1. Run - 2025-03-01.',
@@ -116,6 +170,23 @@ describe('parseCheckpointList', () => {
     ['2025-03-01\t"Run\nand swim"', 'Run and swim'],
   ])('reads the quoted spreadsheet cells of %j', (row, title) => {
     expect(parseCheckpointList(row)).toEqual([{ title, dueDate: '2025-03-01' }]);
+  });
+
+  it.each(['A. Rest\nB. 5 km run', '1 - Rest\n\n2 - 5 km run', '1: Rest\n2: 5 km run'])(
+    'removes the ambiguous numbering of %j, which counts up from the first line',
+    (text) => {
+      expect(parseTitles(text)).toEqual(['Rest', '5 km run']);
+    },
+  );
+
+  it('keeps ranges whose first numbers do not count up', () => {
+    expect(parseTitles('1 - 3 km\n3 - 5 km')).toEqual(['1 - 3 km', '3 - 5 km']);
+  });
+
+  it('reads a date from an inner spreadsheet cell', () => {
+    expect(parseCheckpointList('Run\t2025-03-01\tby the river')).toEqual([
+      { title: 'Run by the river', dueDate: '2025-03-01' },
+    ]);
   });
 
   it('returns a line that has only a date', () => {
