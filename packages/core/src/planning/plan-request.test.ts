@@ -18,6 +18,13 @@ describe('buildPlanRequest', () => {
   });
 
   it.each([
+    ['en-US-u-fw-mon-mu-celsius', 'en-US'],
+    ['zh-Hant-TW', 'zh-Hant-TW'],
+  ])('sends the language tag %s as %s', (languageTag, expectedLocale) => {
+    expect(buildPlanRequest(buildGoal(), languageTag).locale).toBe(expectedLocale);
+  });
+
+  it.each([
     ['a blank title', { title: ' ' }],
     ['a destination of 501 characters', { destination: 'a'.repeat(501) }],
     ['a target date before the start date', { targetDate: '2024-12-31' }],

@@ -13,11 +13,14 @@ const sharedFieldsSchema = goalFieldsSchema
   })
   .refine((fields) => getDateRangeError(fields) === undefined);
 
+// Android appends regional preferences to the language tag, as in `en-US-u-mu-celsius`.
+const LANGUAGE_TAG_EXTENSIONS = /-[a-z]-.*/;
+
 /** Returns `undefined` if the text or the dates of `goal` are invalid. */
 export function buildPlanRequest(
   goal: Omit<PlanRequest, 'locale'>,
-  locale: string,
+  languageTag: string,
 ): PlanRequest | undefined {
   const { data: fields } = sharedFieldsSchema.safeParse(goal);
-  return fields && { ...fields, locale };
+  return fields && { ...fields, locale: languageTag.replace(LANGUAGE_TAG_EXTENSIONS, '') };
 }
