@@ -13,7 +13,8 @@ function openGoalForm({ id }: GoalTemplate) {
 
 export default function TemplatesScreen() {
   const [store] = useState(getActiveDraftStore);
-  if (!store?.getState().draft.isNew) return <TemplateGallery onSelect={openGoalForm} />;
+  const isAboveNewGoalForm = store?.getState().draft.savedGoal === null;
+  if (!isAboveNewGoalForm) return <TemplateGallery onSelect={openGoalForm} />;
 
   return (
     <DraftStoreContext value={store}>

@@ -13,7 +13,8 @@ export function useSaveDraft() {
   // An effect runs after the render that turns the form's discard guard off. `onSuccess` does not.
   useEffect(() => {
     if (!savedDraft) return;
-    if (savedDraft.isNew) {
+    const isNewGoal = savedDraft.savedGoal === null;
+    if (isNewGoal) {
       // Back from a new goal leads home, not to the templates or to the goal that it copies.
       navigateHome();
       navigateToGoal(savedDraft.id);

@@ -2,6 +2,7 @@ import { listGoals } from '@starwend/core';
 import { getDueDates, getTitles } from '@starwend/core/test/draft-builders';
 import { buildGoal } from '@starwend/core/test/goal-builders';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { navigateHome, navigateToGoal } from '../../src/lib/navigation';
 import { getRowDates, getRowTitles, pickDate } from '../support/goal-form';
@@ -115,6 +116,26 @@ describe("editing a goal's checkpoints", () => {
 
     expect(getRowTitles()).toEqual(['Run 5 km', 'Run 10 km', 'Race day']);
     expect(getRowDates()).toEqual(['Mar 31, 2025']);
+  });
+});
+
+describe('a checkpoint that is renamed above the open form', () => {
+  beforeEach(async () => {
+    await openForm();
+    act(() => router.navigate(`/checkpoints/${goal.checkpoints[1].id}/rename`));
+    await flushUpdates();
+    await enterText('Title', 'River run');
+    await pressButton('Save');
+  });
+
+  it('has its new title in the form', () => {
+    expect(getRowTitles()).toEqual(['Run 5 km', 'River run', 'Race day']);
+  });
+
+  it('does not count as an unsaved change', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Your sky' })).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { listGoals } from '@starwend/core';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { getRowTitles } from '../support/goal-form';
+import { getRowDates, getRowTitles } from '../support/goal-form';
 import { FAILURE_MESSAGE, openPlanner } from '../support/planner';
 import { enterText, flushUpdates, pressButton, renderApp } from '../support/render-app';
 
@@ -90,6 +90,14 @@ describe('a proposal', () => {
       'Take the first small step, due Mar 1, 2025',
       'Learn Clair de Lune, due Mar 31, 2025',
     ]);
+  });
+
+  it('covers only the remaining time of a goal that is underway', async () => {
+    await openProposal({ now: '2025-02-10T12:00:00.000Z' });
+
+    await pressButton('Accept all');
+
+    expect(getRowDates()).toEqual(['Mar 10, 2025', 'Mar 31, 2025']);
   });
 
   it('is replaced by the failure message if the on-device model fails', async () => {

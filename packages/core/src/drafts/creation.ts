@@ -15,8 +15,12 @@ function getLeastUsedColor(goals: readonly Goal[]): GoalColor {
   return GOAL_COLORS.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
 }
 
+export function isPlaceholderTitle(title: string): boolean {
+  return /^Checkpoint \d+$/.test(title);
+}
+
 function isCustomTitle({ source, title }: Checkpoint, goal: Goal): boolean {
-  return source !== 'generated' || (title !== goal.title && !/^Checkpoint \d+$/.test(title));
+  return source !== 'generated' || (title !== goal.title && !isPlaceholderTitle(title));
 }
 
 /** Returns the fields that give a draft a valid range without re-dating anything. */
@@ -32,7 +36,7 @@ export function createBlankDraft(goals: readonly Goal[], context: DraftContext):
   return {
     ...createRangeFields({ startDate: today, targetDate: addMonths(today, DEFAULT_SPAN_MONTHS) }),
     id: createId(),
-    isNew: true,
+    savedGoal: null,
     title: '',
     destination: '',
     rhythmUnit: 'week',
@@ -60,7 +64,7 @@ export function createEditDraft(goal: Goal): GoalDraft {
   return {
     ...fields,
     ...createRangeFields(goal),
-    isNew: false,
+    savedGoal: goal,
     checkpoints: goal.checkpoints.map((checkpoint) => toDraftCheckpoint(checkpoint, goal)),
     isListUntouched: false,
     discardedEntryIds: [],

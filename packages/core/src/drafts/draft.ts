@@ -22,7 +22,8 @@ export interface DraftCheckpoint extends Omit<Checkpoint, 'goalId'> {
 
 /** The goal form's state. Unlike a `Goal`, it can be invalid. */
 export interface GoalDraft extends Pick<Goal, 'id' | (typeof EDITABLE_FIELDS)[number]> {
-  isNew: boolean;
+  /** The stored goal as the draft last read it, or `null` for a new goal. */
+  savedGoal: Goal | null;
   /** In display order. */
   checkpoints: DraftCheckpoint[];
   /** An untouched list is empty, and is generated on save. */
@@ -67,13 +68,16 @@ export function setCheckpoints(draft: GoalDraft, checkpoints: DraftCheckpoint[])
   };
 }
 
+/** Compares with the saved goal, or with `initialDraft` if the goal is new. */
 export function hasDraftChanges(draft: GoalDraft, initialDraft: GoalDraft): boolean {
+  const baseline = draft.savedGoal ?? initialDraft;
+
   return (
-    EDITABLE_FIELDS.some((field) => draft[field] !== initialDraft[field]) ||
-    draft.checkpoints.length !== initialDraft.checkpoints.length ||
+    EDITABLE_FIELDS.some((field) => draft[field] !== baseline[field]) ||
+    draft.checkpoints.length !== baseline.checkpoints.length ||
     draft.checkpoints.some(({ id, title, dueDate }, index) => {
-      const initial = initialDraft.checkpoints[index];
-      return id !== initial?.id || title !== initial.title || dueDate !== initial.dueDate;
+      const original = baseline.checkpoints[index];
+      return id !== original?.id || title !== original.title || dueDate !== original.dueDate;
     })
   );
 }

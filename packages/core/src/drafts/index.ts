@@ -1,10 +1,10 @@
-export { copyGoalToDraft, createBlankDraft, createEditDraft } from './creation';
+export { copyGoalToDraft, createBlankDraft, createEditDraft, isPlaceholderTitle } from './creation';
 export { hasDraftChanges, type DraftContext, type GoalDraft } from './draft';
 export * from './edits';
 export { generateCheckpointDates } from './generator';
-export * from './history';
 export { parseCheckpointList, type ListItem } from './list-parser';
 export * from './list-review';
+export * from './merge';
 export {
   applyPlan,
   countReplacedCustomTitles,
@@ -12,6 +12,7 @@ export {
   findRhythmWithinLimit,
   generateDraftCheckpoints,
   getKeptCheckpoints,
+  getPlanningRange,
   getReplacementCapacity,
   isRhythmWithinLimit,
 } from './replacement';

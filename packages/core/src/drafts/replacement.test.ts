@@ -2,12 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { createEditDraft } from './creation';
 import { renameDraftCheckpoint } from './edits';
-import { mergeStoredHistory } from './history';
+import { mergeStoredGoal } from './merge';
 import {
   applyPlan,
   countReplacedCustomTitles,
   findRhythmWithinLimit,
   generateDraftCheckpoints,
+  getPlanningRange,
   isRhythmWithinLimit,
 } from './replacement';
 import {
@@ -54,7 +55,7 @@ describe('generateDraftCheckpoints', () => {
   it('keeps a pending checkpoint that has a journal entry', () => {
     const goal = buildGoal({ title: 'Race' });
     const entries = [{ id: 'entry', checkpointId: goal.checkpoints[1].id }];
-    const draft = mergeStoredHistory(createEditDraft(goal), goal, entries, context.today);
+    const draft = mergeStoredGoal(createEditDraft(goal), goal, entries, context.today);
 
     expect(getTitles(generateDraftCheckpoints(draft, context))).toEqual([
       'Checkpoint 1',
@@ -155,5 +156,19 @@ describe('countReplacedCustomTitles', () => {
 
   it('does not count kept checkpoints', () => {
     expect(countReplacedCustomTitles(buildDraftWithDoneCheckpoints(2))).toBe(0);
+  });
+});
+
+describe('getPlanningRange', () => {
+  it.each([
+    ['has not started', '2024-12-01', '2025-01-01'],
+    ['is underway', '2025-02-10', '2025-02-10'],
+    ['ends today', '2025-03-31', '2025-01-01'],
+  ])('for a saved goal that %s on %s, starts on %s', (_description, today, expectedDate) => {
+    expect(getPlanningRange(createEditDraft(buildGoal()), today).startDate).toBe(expectedDate);
+  });
+
+  it('keeps the past start date of a new goal', () => {
+    expect(getPlanningRange(buildNewDraft(), '2025-02-10').startDate).toBe('2025-01-01');
   });
 });

@@ -6,7 +6,7 @@ import {
   type GoalDraft,
 } from './draft';
 import { generateCheckpointDates } from './generator';
-import type { CalendarDate } from '../dates';
+import type { CalendarDate, DateRange } from '../dates';
 import { MAX_CHECKPOINT_COUNT, MAX_RHYTHM_INTERVAL, RHYTHM_UNITS, type Rhythm } from '../goals';
 import type { PlanItem } from '../planning';
 
@@ -38,13 +38,20 @@ export function getReplacementCapacity(draft: GoalDraft): number {
   return MAX_CHECKPOINT_COUNT - getKeptCheckpoints(draft).length;
 }
 
-/** Skips the dates of kept checkpoints and, for a saved goal with a future target, past dates. */
+/** Returns the range for new checkpoints. For a saved goal that is underway, it starts today. */
+export function getPlanningRange(draft: GoalDraft, today: CalendarDate): DateRange {
+  const { startDate, targetDate } = draft.validRange;
+  const isUnderway = draft.savedGoal !== null && startDate < today && today < targetDate;
+  return { startDate: isUnderway ? today : startDate, targetDate };
+}
+
+/** Skips the dates of kept checkpoints, and dates before the planning range. */
 export function getAvailableRhythmDates(draft: GoalDraft, today: CalendarDate): CalendarDate[] {
   const keptDates = new Set(getKeptCheckpoints(draft).map(({ dueDate }) => dueDate));
-  const allowsPastDates = draft.isNew || draft.validRange.targetDate <= today;
+  const { startDate } = getPlanningRange(draft, today);
 
   return generateCheckpointDates({ ...draft, ...draft.validRange }).filter(
-    (date) => !keptDates.has(date) && (allowsPastDates || date >= today),
+    (date) => !keptDates.has(date) && date >= startDate,
   );
 }
 

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { createEditDraft } from './creation';
 import { removeDraftCheckpoint, setDraftCheckpointDate, setDraftDates } from './edits';
-import { mergeStoredHistory } from './history';
 import { addListItems } from './list-review';
+import { mergeStoredGoal } from './merge';
 import { listEntryReferences, saveGoalDraft } from './storage';
 import { createCoreServices } from '../../test/core-services';
 import { loadDataSet } from '../../test/data-set';
@@ -11,6 +11,7 @@ import { buildDraftContext, buildNewDraft } from '../../test/draft-builders';
 import { buildGoal, seedGoal } from '../../test/goal-builders';
 import { completeCheckpoint, revertCheckpointCompletion } from '../checkpoints';
 import { archiveGoal, deleteGoal, listGoals } from '../goals';
+import { updateEntryDraft } from '../journal';
 
 const TODAY = '2025-01-01';
 
@@ -28,7 +29,7 @@ async function removeCheckpointWithEntries({ knownEntryCount }) {
   const entry = { checkpointId, text: 'Note', createdAt: goal.createdAt, photoCount: 1 };
   await loadDataSet(services, { goals: [goal], entries: [entry, entry] });
   const knownEntries = (await listEntryReferences(services, goal.id)).slice(0, knownEntryCount);
-  const draft = mergeStoredHistory(createEditDraft(goal), goal, knownEntries, TODAY);
+  const draft = mergeStoredGoal(createEditDraft(goal), goal, knownEntries, TODAY);
   return { services, goal, draft: removeDraftCheckpoint(draft, checkpointId) };
 }
 
@@ -161,6 +162,19 @@ describe('saveGoalDraft after a change while the draft was open', () => {
 
     expect(await listEntryReferences(services, goal.id)).toHaveLength(2);
     expect(services.fileStore.files.size).toBe(2);
+  });
+
+  it('keeps a removed checkpoint that has gained an unsaved entry', async () => {
+    const { services, goal, draft, firstCheckpoint } = await openDraft();
+    const target = { checkpointId: firstCheckpoint.id, entryId: null };
+    await updateEntryDraft(services, target, { text: 'Half a thought' });
+
+    const { checkpoints } = await saveGoalDraft(
+      services,
+      removeDraftCheckpoint(draft, firstCheckpoint.id),
+    );
+
+    expect(checkpoints).toEqual(goal.checkpoints);
   });
 
   it.each([

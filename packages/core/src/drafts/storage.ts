@@ -1,23 +1,27 @@
 import { eq, max } from 'drizzle-orm';
 
 import type { GoalDraft } from './draft';
-import { mergeStoredHistory, type EntryReference } from './history';
+import { mergeStoredGoal, type EntryReference } from './merge';
 import { generateDraftCheckpoints } from './replacement';
 import { getTimestamp, getToday } from '../dates';
 import type { Session } from '../db/database';
-import { checkpointTable, goalTable, journalEntryTable } from '../db/tables';
+import { checkpointTable, goalTable, journalDraftTable, journalEntryTable } from '../db/tables';
 import type { Services } from '../device';
 import { selectGoal, upsertGoal, type Goal } from '../goals';
 import { runWithPhotoCleanup } from '../journal';
 
 type DraftServices = Pick<Services, 'clock' | 'createId' | 'database' | 'fileStore'>;
 
+/** Includes unsaved entries. The draft of a saved entry has that entry's ID, so it counts once. */
 function selectEntryReferences(session: Session, goalId: string): Promise<EntryReference[]> {
-  return session
-    .select({ id: journalEntryTable.id, checkpointId: journalEntryTable.checkpointId })
-    .from(journalEntryTable)
-    .innerJoin(checkpointTable, eq(checkpointTable.id, journalEntryTable.checkpointId))
-    .where(eq(checkpointTable.goalId, goalId));
+  const selectFrom = (table: typeof journalDraftTable | typeof journalEntryTable) =>
+    session
+      .select({ id: table.id, checkpointId: table.checkpointId })
+      .from(table)
+      .innerJoin(checkpointTable, eq(checkpointTable.id, table.checkpointId))
+      .where(eq(checkpointTable.goalId, goalId));
+
+  return selectFrom(journalEntryTable).union(selectFrom(journalDraftTable));
 }
 
 export function listEntryReferences(
@@ -65,7 +69,7 @@ function saveEditedGoal({ clock, database }: DraftServices, draft: GoalDraft): P
 
     return upsertGoal(session, {
       ...storedGoal,
-      ...toGoalFields(mergeStoredHistory(draft, storedGoal, entries, getToday(clock))),
+      ...toGoalFields(mergeStoredGoal(draft, storedGoal, entries, getToday(clock))),
       updatedAt: getTimestamp(clock),
     });
   });
@@ -73,7 +77,7 @@ function saveEditedGoal({ clock, database }: DraftServices, draft: GoalDraft): P
 
 /** Writes the draft in one transaction and returns the stored goal. Rejects an invalid draft. */
 export function saveGoalDraft(services: DraftServices, draft: GoalDraft): Promise<Goal> {
-  return draft.isNew
+  return draft.savedGoal === null
     ? saveNewGoal(services, draft)
     : runWithPhotoCleanup(services, () => saveEditedGoal(services, draft));
 }

@@ -1,10 +1,12 @@
-import { navigateBack } from '../../lib/navigation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { Button } from '../ui/Button';
 import { MessageState } from '../ui/MessageState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 export function ArchivedGoalScreen() {
+  const closeScreen = useCloseScreen();
+
   return (
     <Screen>
       <ScreenHeader title="Edit goal" exit="close" />
@@ -13,7 +15,7 @@ export function ArchivedGoalScreen() {
         title="This goal is archived"
         message="Restore it from its menu to make changes."
       >
-        <Button label="Go back" variant="secondary" onPress={navigateBack} />
+        <Button label="Go back" variant="secondary" onPress={closeScreen} />
       </MessageState>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {
   getTitleError,
+  isPlaceholderTitle,
   removeDraftCheckpoint,
   renameDraftCheckpoint,
   setDraftCheckpointDate,
@@ -35,7 +36,7 @@ export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProp
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   if (!checkpoint) return null;
 
-  const { id, title, dueDate, entryIds, hasCustomTitle } = checkpoint;
+  const { id, title, dueDate, entryIds } = checkpoint;
   const isDone = checkpoint.status === 'done';
 
   function removeCheckpoint() {
@@ -58,7 +59,8 @@ export function DraftCheckpointRow({ index, inputProps }: DraftCheckpointRowProp
           ...inputProps,
           // Only a row that was just added mounts without a title.
           autoFocus: title === '',
-          selectTextOnFocus: title !== '' && !hasCustomTitle,
+          // Android selects again on the next layout, so a title that wraps could lose a keystroke.
+          selectTextOnFocus: isPlaceholderTitle(title),
         }}
         onChangeTitle={(text) => updateDraft((draft) => renameDraftCheckpoint(draft, id, text))}
         onRemove={isDone ? undefined : requestRemoval}

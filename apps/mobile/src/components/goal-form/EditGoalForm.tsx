@@ -1,9 +1,4 @@
-import {
-  createEditDraft,
-  mergeStoredHistory,
-  type EntryReference,
-  type Goal,
-} from '@starwend/core';
+import { createEditDraft, mergeStoredGoal, type EntryReference, type Goal } from '@starwend/core';
 import { useEffect, useState } from 'react';
 
 import { GoalForm } from './GoalForm';
@@ -20,7 +15,7 @@ export function EditGoalForm({ goal, entries }: EditGoalFormProps) {
   const [store] = useState(() => createDraftStore(createEditDraft(goal)));
 
   useEffect(() => {
-    store.getState().updateDraft((draft) => mergeStoredHistory(draft, goal, entries, today));
+    store.getState().updateDraft((draft) => mergeStoredGoal(draft, goal, entries, today));
   }, [store, goal, entries, today]);
 
   return <GoalForm title="Edit goal" store={store} />;

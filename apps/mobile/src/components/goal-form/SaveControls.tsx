@@ -39,7 +39,7 @@ export function SaveControls({ onInvalidField }: SaveControlsProps) {
     <>
       <Button label="Save goal" isBusy={isPending || isSuccess} onPress={submitDraft} />
       <DiscardGuard
-        {...(initialDraft.isNew ? NEW_GOAL_DISCARD_TEXT : EDITED_GOAL_DISCARD_TEXT)}
+        {...(initialDraft.savedGoal ? EDITED_GOAL_DISCARD_TEXT : NEW_GOAL_DISCARD_TEXT)}
         hasChanges={hasChanges && !isSuccess}
       />
     </>
