@@ -42,7 +42,7 @@ export function GoalForm({ title, store, children }: GoalFormProps) {
     announceMessage('One of the fields needs a look first.');
   }
 
-  function showGeneratedList() {
+  function showList() {
     Keyboard.dismiss();
     scrollViewRef.current?.scrollToAnchor('rhythm');
   }
@@ -64,7 +64,7 @@ export function GoalForm({ title, store, children }: GoalFormProps) {
           </ScrollAnchor>
           <ScrollAnchor name="rhythm" style={styles.rhythm}>
             <RhythmSection />
-            <PlanButtons onGenerated={showGeneratedList} onInvalidField={showInvalidField} />
+            <PlanButtons onShowList={showList} onInvalidField={showInvalidField} />
           </ScrollAnchor>
           <CheckpointListSection />
           <OptionsSection />

@@ -7,13 +7,14 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
 export interface PlanButtonsProps {
-  onGenerated: () => void;
+  /** Brings the checkpoint list into view. */
+  onShowList: () => void;
   onInvalidField: (field: DraftField) => void;
 }
 
-export function PlanButtons({ onGenerated, onInvalidField }: PlanButtonsProps) {
+export function PlanButtons({ onShowList, onInvalidField }: PlanButtonsProps) {
   const store = useDraftStore();
-  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(onGenerated);
+  const { replaceCheckpoints, replacementDialog } = useCheckpointReplacement(onShowList);
 
   function generateCheckpoints() {
     if (hasValidDates(store.getState().draft)) replaceCheckpoints({ kind: 'generator' });
@@ -23,8 +24,13 @@ export function PlanButtons({ onGenerated, onInvalidField }: PlanButtonsProps) {
   function openPlanner() {
     store.setState({ isSubmitted: true });
     const invalidField = findInvalidGoalField(store.getState().draft);
-    if (invalidField) onInvalidField(invalidField);
-    else router.navigate('/draft/plan');
+    if (invalidField) {
+      onInvalidField(invalidField);
+      return;
+    }
+    // An accepted plan is then in view when the planner closes.
+    onShowList();
+    router.navigate('/draft/plan');
   }
 
   return (
