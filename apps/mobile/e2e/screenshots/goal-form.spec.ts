@@ -118,6 +118,26 @@ test('edit link to an archived goal', async ({ page }) => {
   await saveScreenshot(page, 'goal-form-archived');
 });
 
+for (const { name, databaseFault, role, label } of [
+  { name: 'loading', databaseFault: 'reads stall', role: 'progressbar', label: 'Loading' },
+  { name: 'error', databaseFault: 'reads fail', role: 'heading', label: "Couldn't load this goal" },
+  { name: 'not-found', databaseFault: 'none', role: 'heading', label: "This goal isn't here" },
+] as const) {
+  test(`edit form in the ${name} state`, async ({ page }) => {
+    await openPreview(page, { url: '/goals/unknown/edit', databaseFault });
+
+    await expect(page.getByRole(role, { name: label })).toBeVisible();
+    await saveScreenshot(page, `goal-form-${name}`);
+  });
+}
+
+test('link to a draft screen without an open form', async ({ page }) => {
+  await openPreview(page, { url: '/draft/paste' });
+
+  await expect(page.getByRole('heading', { name: 'No goal is open' })).toBeVisible();
+  await saveScreenshot(page, 'goal-form-no-draft');
+});
+
 test('templates', async ({ page }) => {
   await openPreview(page, { url: '/templates' });
   await saveScreenshot(page, 'templates');
