@@ -20,6 +20,16 @@ describe('localization', () => {
     ]);
   });
 
+  it("has Intl use the system's time zone as its default once after it changes", () => {
+    const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+    getCalendars.mockReturnValue([{ timeZone: 'Asia/Kolkata' }]);
+
+    clock.getTimeZone();
+    clock.getTimeZone();
+
+    expect(createFormat.mock.calls).toEqual([[]]);
+  });
+
   it("numbers the system's first weekday from 0", () => {
     getLocales.mockReturnValue([{ languageTag: 'fa-IR' }]);
     getCalendars.mockReturnValue([{ firstWeekday: 7, uses24hourClock: true }]);
