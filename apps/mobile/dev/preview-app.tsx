@@ -10,6 +10,7 @@ import { createPreviewServices, type PreviewServices } from './preview-services'
 import { usePreviewState } from './preview-state';
 import { createSampleData } from './sample-data/sample-data';
 import { drawSamplePhoto } from './sample-data/sample-photo';
+import { installAccessibilityEvents } from './stand-ins/accessibility-events';
 import { getStatementCount } from './stand-ins/preview-connection';
 import { installReturnKeyHandler } from './stand-ins/return-key';
 import { applyTouchActionDuringTouches } from './touch-scrolling';
@@ -48,6 +49,7 @@ export async function renderPreviewApp(): Promise<void> {
   const services = await createPreviewServices();
   await loadPendingData(services);
   window.starwendPreview = { state: usePreviewState, services, getStatementCount };
+  installAccessibilityEvents();
   installReturnKeyHandler();
   applyTouchActionDuringTouches();
 

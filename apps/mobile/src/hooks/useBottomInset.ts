@@ -6,3 +6,8 @@ import { spacing } from '../theme';
 export function useBottomInset(): number {
   return Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.lg);
 }
+
+/** The `offset` of a `KeyboardStickyView`. It slides the bottom inset behind the open keyboard. */
+export function useKeyboardOffset(): { opened: number } {
+  return { opened: useBottomInset() - spacing.md };
+}

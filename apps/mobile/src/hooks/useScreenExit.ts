@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 
-import { navigateBack } from '../lib/navigation';
+import { useCloseScreen } from './useCloseScreen';
 
 /**
- * `exitScreen` goes back once, however often it is called. It does so after a render in which
- * `isExiting` is true, so that the screen can turn its discard guard off.
+ * `exitScreen` closes the screen after a render in which `isExiting` is true, so that the screen
+ * can turn its discard guard off.
  */
 export function useScreenExit() {
+  const closeScreen = useCloseScreen();
   const [isExiting, setIsExiting] = useState(false);
 
   useEffect(() => {
-    if (isExiting) navigateBack();
-  }, [isExiting]);
+    if (isExiting) closeScreen();
+  }, [closeScreen, isExiting]);
 
   return { isExiting, exitScreen: () => setIsExiting(true) };
 }

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { colors, typography, type TextVariant } from '../../theme';
@@ -6,6 +7,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: string;
   align?: 'center' | 'right';
+  ref?: Ref<Text>;
 }
 
 /** Large headings grow less than body text, as they do in the systems' own type scales. */

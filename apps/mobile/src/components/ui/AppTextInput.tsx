@@ -18,7 +18,7 @@ export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps)
       placeholderTextColor={colors.textPlaceholder}
       cursorColor={colors.accent}
       selectionColor={colors.textSelection}
-      style={[styles.input, style]}
+      style={[styles.input, !inputProps.multiline && styles.singleLine, style]}
       {...inputProps}
     />
   );
@@ -27,4 +27,6 @@ export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps)
 const styles = StyleSheet.create({
   // The box around the input shows the focus, so the input draws no outline of its own.
   input: { ...typography.input, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  // On iOS, a line height moves the text of a single-line input below its center.
+  singleLine: { lineHeight: undefined },
 });

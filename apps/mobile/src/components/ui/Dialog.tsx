@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { colors, motion, radii, shadows, sizes, spacing } from '../../theme';
 
 export interface DialogProps extends PropsWithChildren {
@@ -24,9 +25,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
             contentContainerStyle={styles.text}
             style={styles.scrollView}
           >
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
+            <OverlayTitle title={title} />
             <AppText color={colors.textMuted}>{message}</AppText>
           </ScrollView>
           {children}

@@ -1,45 +1,11 @@
-import { Portal, PortalProvider } from '@gorhom/portal';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import {
-  createContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useMemo,
-  useState,
-  type Dispatch,
-  type PropsWithChildren,
-  type SetStateAction,
-} from 'react';
+import { useEffect, useEffectEvent, useId, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { useRequiredContext } from '../../providers/useRequiredContext';
+import { useOverlayStack } from './OverlayHost';
 import { colors, motion } from '../../theme';
-
-interface OverlayStack {
-  /** The open overlays, with the topmost last. */
-  overlayIds: string[];
-  setOverlayIds: Dispatch<SetStateAction<string[]>>;
-}
-
-const OverlayStackContext = createContext<OverlayStack | null>(null);
-
-/** Draws a screen's overlays above its content, and hides that content from screen readers. */
-export function OverlayHost({ children }: PropsWithChildren) {
-  const [overlayIds, setOverlayIds] = useState<string[]>([]);
-  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
-
-  return (
-    <OverlayStackContext value={stack}>
-      <PortalProvider>
-        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayStackContext>
-  );
-}
 
 export interface OverlayProps extends PropsWithChildren {
   role: 'dialog' | 'alertdialog';
@@ -50,10 +16,7 @@ export interface OverlayProps extends PropsWithChildren {
 /** A modal layer with a scrim. The scrim, Android's Back and VoiceOver's escape call `onClose`. */
 export function Overlay({ role, label, onClose, children }: OverlayProps) {
   const id = useId();
-  const { overlayIds, setOverlayIds } = useRequiredContext(
-    OverlayStackContext,
-    'OverlayStackContext',
-  );
+  const { overlayIds, setOverlayIds } = useOverlayStack();
   const isTopmost = overlayIds.at(-1) === id;
   const isScreenFocused = useIsFocused();
 
@@ -82,7 +45,11 @@ export function Overlay({ role, label, onClose, children }: OverlayProps) {
         role={role}
         aria-label={label}
         aria-hidden={!isTopmost}
-        onAccessibilityEscape={onClose}
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={() => onClose()}
+        // The view stays during the exit animation, and must not block the screen then.
+        pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
         <Animated.View
@@ -94,6 +61,8 @@ export function Overlay({ role, label, onClose, children }: OverlayProps) {
             role="button"
             aria-label="Dismiss"
             onPress={() => onClose()}
+            // Without it, VoiceOver taps the scrim's center, which the sheet or dialog covers.
+            onAccessibilityTap={() => onClose()}
             style={styles.fill}
           />
         </Animated.View>

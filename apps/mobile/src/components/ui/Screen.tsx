@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayHost } from './Overlay';
+import { OverlayHost } from './OverlayHost';
 import { FooterHeightContext, ScreenFooter } from './ScreenFooter';
 import { ToastHost } from './ToastHost';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -25,17 +25,17 @@ export function Screen({ background, footer, toastClearance = 0, children }: Scr
   const bottomInset = useBottomInset();
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const footerHeight = footer ? footerSize.height : 0;
+  const toastOffset = Math.max(footerHeight, bottomInset) + toastClearance;
 
   return (
     <View style={styles.screen}>
       {background ?? <AnimatedBackground variant="subdued" />}
-      <OverlayHost>
+      <OverlayHost foreground={<ToastHost bottomOffset={toastOffset} />}>
         <View style={[styles.content, { paddingTop: insets.top + spacing.sm }]}>
           <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
         </View>
         {footer ? <ScreenFooter onLayout={handleFooterLayout}>{footer}</ScreenFooter> : null}
       </OverlayHost>
-      <ToastHost bottomOffset={Math.max(footerHeight, bottomInset) + toastClearance} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset, useKeyboardOffset } from '../../hooks/useBottomInset';
 import { colors, spacing } from '../../theme';
 
 /** The height of the screen's footer with its bottom inset, or 0 if the screen has none. */
@@ -13,11 +13,11 @@ export function ScreenFooter({
   children,
 }: PropsWithChildren<Pick<ViewProps, 'onLayout'>>) {
   const bottomInset = useBottomInset();
+  const keyboardOffset = useKeyboardOffset();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
-    // The keyboard covers the system's bar, so the inset slides behind the keyboard.
-    <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }}>
+    <KeyboardStickyView offset={keyboardOffset}>
       <View
         onLayout={onLayout}
         style={[

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { navigateBack } from '../../lib/navigation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { sizes, spacing } from '../../theme';
 
 export interface ScreenHeaderProps extends PropsWithChildren {
@@ -19,9 +19,11 @@ const exitButtons = {
 
 /** `children` are the buttons at the end. */
 export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderProps) {
+  const closeScreen = useCloseScreen();
+
   return (
     <View style={styles.header}>
-      <IconButton {...exitButtons[exit]} onPress={navigateBack} />
+      <IconButton {...exitButtons[exit]} onPress={closeScreen} />
       {title !== undefined && (
         <AppText role="heading" variant="heading" align="center" style={styles.title}>
           {title}

@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SheetFooter } from './SheetFooter';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -28,12 +29,9 @@ export function Sheet({ footer, children, ...frameProps }: SheetProps) {
           </View>
         </BottomSheetScrollView>
         {footer ? (
-          <View
-            onLayout={handleFooterLayout}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
-          >
+          <SheetFooter onLayout={handleFooterLayout} style={styles.footer}>
             {footer}
-          </View>
+          </SheetFooter>
         ) : null}
       </View>
     </SheetFrame>
@@ -43,14 +41,6 @@ export function Sheet({ footer, children, ...frameProps }: SheetProps) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    backgroundColor: colors.surface,
-  },
+  // The library sizes the sheet by the scroll content alone, so the footer lies over its padding.
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { OverlayTitle } from './OverlayTitle';
 import { colors, spacing } from '../../theme';
 
 export interface SheetHeaderProps {
@@ -11,9 +12,7 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle }: SheetHeaderProps) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <OverlayTitle title={title} />
       {subtitle !== undefined && <AppText color={colors.textMuted}>{subtitle}</AppText>}
     </View>
   );

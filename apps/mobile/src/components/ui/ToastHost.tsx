@@ -10,10 +10,13 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useOverlayStack } from './OverlayHost';
+import { useKeyboardOffset } from '../../hooks/useBottomInset';
 import { dismissToast, TOAST_DURATION_MS, useToastStore, type Toast } from '../../lib/toast-store';
 import { colors, motion, radii, shadows, sizes, spacing } from '../../theme';
 
@@ -83,10 +86,20 @@ function ToastCard({ message, variant = 'success', icon, actions = [], expiresAt
 export function ToastHost({ bottomOffset }: ToastHostProps) {
   const toast = useToastStore((state) => state.toast);
   const isScreenFocused = useIsFocused();
+  const isOverlayOpen = useOverlayStack().overlayIds.length > 0;
+  const insets = useSafeAreaInsets();
+  const keyboardOffset = useKeyboardOffset();
   if (!toast || !isScreenFocused) return null;
 
+  // At the bottom, the toast would cover a sheet's buttons with its own.
+  const position = isOverlayOpen ? { top: insets.top + spacing.sm } : { bottom: bottomOffset };
+
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: bottomOffset }]}>
+    <KeyboardStickyView
+      enabled={!isOverlayOpen}
+      offset={keyboardOffset}
+      style={[styles.host, position]}
+    >
       <ToastCard key={toast.expiresAt} {...toast} />
     </KeyboardStickyView>
   );
