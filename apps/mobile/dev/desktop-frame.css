@@ -11,16 +11,16 @@ body.desktop {
 
 .desktop iframe {
   width: 390px;
-  height: min(844px, 100vh - 64px);
-  padding: 16px 0;
+  height: min(844px, 100vh - 48px);
+  padding: 8px;
   border: 1px solid #2c3260;
-  border-radius: 36px;
-  background: #060817;
+  border-radius: 32px;
+  background: #141833;
 }
 
 #control-panel {
-  width: 290px;
-  max-height: min(876px, 100vh - 32px);
+  width: 350px;
+  max-height: min(860px, 100vh - 32px);
   overflow-y: auto;
 }
 
@@ -43,7 +43,7 @@ body.desktop {
   text-transform: uppercase;
 }
 
-#control-panel :is(label, .row) {
+#control-panel label {
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -58,4 +58,14 @@ body.desktop {
   color: inherit;
   font: inherit;
   accent-color: #f6ce5b;
+}
+
+#control-panel :is(select, input[type='datetime-local']) {
+  box-sizing: border-box;
+  width: 220px;
+}
+
+#control-panel button:hover {
+  background: #2c3260;
+  cursor: pointer;
 }

@@ -13,7 +13,7 @@ export interface PreviewOptions extends Partial<Omit<PreviewState, 'pendingData'
 
 export const TODAY = '2027-01-09';
 
-const LAUNCH_TIMEOUT_MS = 90_000;
+export const LAUNCH_TIMEOUT_MS = 90_000;
 const INSTALL_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Gives the page the insets of a phone of its size: a notch and a home bar, or a status bar. */
