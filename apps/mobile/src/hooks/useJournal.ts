@@ -1,7 +1,7 @@
 import {
-  cleanUpPhotoFiles,
   countGoalEntries,
   deleteEntry,
+  deleteOrphanedFiles,
   listCheckpointEntries,
   listEntryDrafts,
   listJournalPage,
@@ -30,6 +30,9 @@ export const journalKeys = {
   entries: (checkpointId: string) => ['journal', 'entries', checkpointId] as const,
   pages: (searchQuery: string) => ['journal', 'pages', searchQuery] as const,
 };
+
+/** Outside `journalKeys`, so that invalidating the journal reloads no editor that is in use. */
+export const ENTRY_EDITOR_KEY = 'entry-editor';
 
 /** The entries and photos of a goal, in total and per checkpoint. */
 export function useEntryCounts(goalId: string) {
@@ -82,7 +85,11 @@ export function useJournalMutation<Input>(
 
   return useMutation({
     mutationFn: (input: Input) => writeJournal(services, input),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: journalKeys.all }),
+    onSuccess() {
+      void queryClient.invalidateQueries({ queryKey: journalKeys.all });
+      // A tapped reminder can cover an editor, whose entry or draft this write may have changed.
+      void queryClient.resetQueries({ queryKey: [ENTRY_EDITOR_KEY], type: 'inactive' });
+    },
     meta: { errorMessage },
   });
 }
@@ -108,10 +115,10 @@ export function useToggleEntryCollapsed() {
   });
 }
 
-/** Deletes the photo files that an interrupted write left behind. */
+/** Deletes the photos and temporary copies that the previous run left behind. */
 export function useStartupPhotoCleanup(): void {
   const services = useServices();
   useEffect(() => {
-    void cleanUpPhotoFiles(services);
+    void deleteOrphanedFiles(services);
   }, [services]);
 }

@@ -8,7 +8,7 @@ import {
   openArchive,
   readUserData,
 } from '../../test/backup-archives';
-import { cleanUpPhotoFiles } from '../journal';
+import { deleteOrphanedFiles } from '../journal';
 
 const source = await createServicesWithData();
 const archive = await exportArchive(source);
@@ -123,7 +123,7 @@ describe.each(steps)('a kill at step $index, $name', ({ index }) => {
     const restore = await prepareRestore(failWhen((step) => step >= index));
     await Promise.allSettled([restore.runRestore()]);
     await Promise.allSettled([restore.services.connection.executeScript('ROLLBACK')]);
-    await cleanUpPhotoFiles(restore.services);
+    await deleteOrphanedFiles(restore.services);
     return restore;
   }
 

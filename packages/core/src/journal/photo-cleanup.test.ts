@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { updateEntryDraft } from './drafts';
-import { cleanUpPhotoFiles, runWithPhotoCleanup } from './photo-cleanup';
+import { deleteOrphanedFiles, runWithPhotoCleanup } from './photo-cleanup';
 import { createJournalServices, NEW_ENTRY } from '../../test/journal-fixture';
 
 const UNREFERENCED_PATH = 'photos/unreferenced.jpg';
@@ -15,9 +15,9 @@ beforeEach(async () => {
   await services.fileStore.writeFile(UNREFERENCED_PATH, Uint8Array.of(1));
 });
 
-describe('cleanUpPhotoFiles', () => {
+describe('deleteOrphanedFiles', () => {
   it('deletes only the file that no row references', async () => {
-    await cleanUpPhotoFiles(services);
+    await deleteOrphanedFiles(services);
 
     expect([...services.fileStore.files.keys()]).toEqual([savedPath]);
   });
@@ -25,7 +25,7 @@ describe('cleanUpPhotoFiles', () => {
   it('keeps a file that only a draft references', async () => {
     await updateEntryDraft(services, NEW_ENTRY, { photoPaths: [UNREFERENCED_PATH] });
 
-    await cleanUpPhotoFiles(services);
+    await deleteOrphanedFiles(services);
 
     expect(services.fileStore.files.size).toBe(2);
   });
@@ -35,18 +35,16 @@ describe('cleanUpPhotoFiles', () => {
     async (tableName) => {
       services.connection.setFailureCondition((sql) => sql.includes(tableName));
 
-      await cleanUpPhotoFiles(services);
+      await deleteOrphanedFiles(services);
 
       expect(services.fileStore.files.size).toBe(2);
     },
   );
 
-  it("deletes the picker's copies from an interrupted import", async () => {
-    services.photoPicker.temporaryUris = ['a.jpg'];
+  it('clears the cache, which holds the copies of an interrupted import or backup', async () => {
+    await deleteOrphanedFiles(services);
 
-    await cleanUpPhotoFiles(services);
-
-    expect(services.photoPicker.temporaryUris).toEqual([]);
+    expect(services.fileStore.cacheClearCount).toBe(1);
   });
 });
 
@@ -63,7 +61,7 @@ describe('runWithPhotoCleanup', () => {
       await updateEntryDraft(services, NEW_ENTRY, { photoPaths: [UNREFERENCED_PATH] });
     });
 
-    await Promise.all([write, cleanUpPhotoFiles(services)]);
+    await Promise.all([write, deleteOrphanedFiles(services)]);
 
     expect(services.fileStore.files.size).toBe(2);
   });

@@ -42,11 +42,11 @@ export function runWithPhotoCleanup<Result>(
   });
 }
 
-/** Deletes what an interrupted write left behind. If the database read fails, every photo stays. */
-export function cleanUpPhotoFiles(
-  services: PhotoCleanupServices & Pick<Services, 'photoPicker'>,
-): Promise<void> {
-  return runWithPhotoCleanup(services, () =>
-    services.photoPicker.deleteTemporaryFiles().catch(() => undefined),
-  );
+/**
+ * Deletes the unreferenced photos and the temporary copies that an interrupted import, backup or
+ * restore left behind. If the database read fails, every photo stays.
+ */
+export function deleteOrphanedFiles(services: PhotoCleanupServices): Promise<void> {
+  const { fileStore } = services;
+  return runWithPhotoCleanup(services, () => fileStore.clearCache().catch(() => undefined));
 }

@@ -21,12 +21,7 @@ async function saveDraft({ services, model }: OperationContext, draft: core.Goal
 }
 
 function openEditDraft({ storedGoal, model, today }: GoalContext): core.GoalDraft {
-  return core.mergeStoredHistory(
-    core.createEditDraft(storedGoal),
-    storedGoal,
-    model.entries,
-    today,
-  );
+  return core.mergeStoredGoal(core.createEditDraft(storedGoal), storedGoal, model.entries, today);
 }
 
 export function createGoal(context: OperationContext): Command {

@@ -12,7 +12,7 @@ import {
 } from './invariants';
 import { normalizeModel, readStoredState, toModel } from './model';
 import { createRandom } from './random';
-import { cleanUpPhotoFiles, getToday, openDatabase, reconcileReminders } from '../../src';
+import { deleteOrphanedFiles, getToday, openDatabase, reconcileReminders } from '../../src';
 
 const SEEDS = Array.from({ length: 8 }, (_, index) => `seed-${index}`);
 const STEP_COUNT = 250;
@@ -28,7 +28,7 @@ function pickFault(random) {
 
 async function launchApp(services) {
   services.database = await openDatabase(services.connection);
-  await Promise.all([cleanUpPhotoFiles(services), reconcileReminders(services)]);
+  await Promise.all([deleteOrphanedFiles(services), reconcileReminders(services)]);
 }
 
 /** Runs `command` as the app does: a reconciliation follows a success, and cannot fail it. */
