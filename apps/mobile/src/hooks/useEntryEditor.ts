@@ -13,9 +13,10 @@ import {
   type PhotoImportFailure,
 } from '@starwend/core';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useId, useRef, useState } from 'react';
 
-import { journalKeys, useJournalMutation } from './useJournal';
+import { ENTRY_EDITOR_KEY, journalKeys, useJournalMutation } from './useJournal';
 import { announceMessage } from '../lib/announce';
 import { useServices } from '../providers/services';
 
@@ -25,12 +26,16 @@ const IMPORT_ERRORS: Partial<Record<PhotoImportFailure, string>> = {
   diskFull: 'Your phone is out of space for photos. Free some up, then try again.',
 };
 
-/** Read once for each mounted editor, and never refreshed under the user's input. */
+/** Read for each mounted editor, and again only if the journal changed while it was covered. */
 export function useEntryEditorState(target: EntryTarget) {
   const services = useServices();
+  const editorId = useId();
+  const isFocused = useIsFocused();
+
   return useQuery({
-    queryKey: ['entry-editor', useId(), target],
+    queryKey: [ENTRY_EDITOR_KEY, editorId, target],
     queryFn: () => loadEntryEditorState(services, target),
+    enabled: isFocused,
     gcTime: 0,
   });
 }
@@ -46,10 +51,11 @@ export function useEntryEditor(
   const [actionError, setActionError] = useState<string>();
   // A second tap or a late autocorrection can arrive before the render that follows Save.
   const isClosingRef = useRef(false);
+  const importAbortControllerRef = useRef<AbortController>(null);
   const contentError = getEntryContentError(content);
 
   const photoImport = useMutation({
-    mutationFn: () => importPhotos(services, target, content.photoPaths),
+    mutationFn: (signal: AbortSignal) => importPhotos(services, target, content.photoPaths, signal),
     onSuccess({ photoPaths, failure }) {
       setContent(({ text }) => ({ text, photoPaths }));
       setActionError(failure ? IMPORT_ERRORS[failure] : undefined);
@@ -63,7 +69,10 @@ export function useEntryEditor(
   const discard = useJournalMutation(discardEntryDraft, "Couldn't discard the draft.");
 
   useEffect(() => {
-    return () => void queryClient.invalidateQueries({ queryKey: journalKeys.drafts });
+    return () => {
+      importAbortControllerRef.current?.abort();
+      void queryClient.invalidateQueries({ queryKey: journalKeys.drafts });
+    };
   }, [queryClient]);
 
   function changeContent(changes: Partial<EntryContent>, writeDraft: () => Promise<void>) {
@@ -80,7 +89,9 @@ export function useEntryEditor(
   }
 
   function addPhotos() {
-    if (!isClosingRef.current) photoImport.mutate();
+    if (isClosingRef.current) return;
+    importAbortControllerRef.current = new AbortController();
+    photoImport.mutate(importAbortControllerRef.current.signal);
   }
 
   function removePhoto(removedPath: string) {

@@ -10,6 +10,7 @@ import {
   renderSavedEntryEditor,
   SHEET_URL,
 } from '../support/journal';
+import { tapNotification } from '../support/reminders';
 import {
   advanceTime,
   enterText,
@@ -194,6 +195,35 @@ describe('closing the editor', () => {
     await pressButton('Delete');
 
     expect(screen.getByRole('button', { name: 'Add a note or photos' })).toBeOnTheScreen();
+  });
+});
+
+describe('an editor that a tapped reminder has covered', () => {
+  it('is empty after its draft was saved in a second editor', async () => {
+    const services = await renderNewEntryEditor();
+    await enterText('Note', 'Frost');
+    await tapNotification(services, CHECKPOINT_ID);
+
+    await pressButton('Add a note or photos');
+    await pressButton('Save entry');
+    await pressButton('Dismiss');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('keeps its note after another entry was deleted', async () => {
+    const services = await renderJournalSheet([{ text: 'Sunshine' }]);
+    await pressButton('Add entry');
+    await enterText('Note', 'Frost');
+    await tapNotification(services, CHECKPOINT_ID);
+
+    await chooseEntryOption('Delete entry');
+    await pressButton('Delete');
+    await pressButton('Dismiss');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Frost');
   });
 });
 

@@ -12,6 +12,7 @@ import {
   SHEET_URL,
 } from '../support/journal';
 import { enterText, flushUpdates, pressButton, renderApp, restartApp } from '../support/render-app';
+import { suspendNextCall } from '../support/suspend-call';
 
 function getThumbnails() {
   return screen.queryAllByRole('button', { name: /^Open photo/ });
@@ -96,6 +97,18 @@ describe('adding photos', () => {
 
     expect(getThumbnails()).toHaveLength(2);
     expect([...services.fileStore.files.keys()]).toEqual(savedPaths);
+  });
+
+  it('stores no photo that finishes downloading after the entry is discarded', async () => {
+    const services = await renderNewEntryEditor();
+    const resumeCall = suspendNextCall(services.photoPicker, 'pickPhotos');
+    await addPhotos(services, ['a.jpg']);
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await resumeCall();
+
+    expect(services.fileStore.files.size).toBe(0);
   });
 
   it('recovers on the next launch from a failure between the file write and the row write', async () => {

@@ -1,6 +1,7 @@
 import type { PermissionStatus } from '@starwend/core';
+import { act } from '@testing-library/react-native';
 
-import { launchApp, setAppState } from './render-app';
+import { flushUpdates, launchApp, setAppState } from './render-app';
 import { createTestServices, type TestServices, type TestServicesOptions } from './test-services';
 
 /** Launches the app with the notification permission already set to `permissionStatus`. */
@@ -17,6 +18,14 @@ export async function renderWithPermission(
 export async function returnToApp(): Promise<void> {
   await setAppState('background');
   await setAppState('active');
+}
+
+export async function tapNotification(
+  { notifier }: TestServices,
+  checkpointId: string | null,
+): Promise<void> {
+  act(() => notifier.tapNotification(checkpointId));
+  await flushUpdates();
 }
 
 /** Returns the sorted `YYYY-MM-DDTHH:mm` UTC time, or `dailyTime`, of each pending notification. */

@@ -1,4 +1,5 @@
 import type { FileStore } from '../device';
+import { isDiskFull } from '../disk-space';
 
 export type BackupErrorReason =
   | 'cancelled'
@@ -9,8 +10,6 @@ export type BackupErrorReason =
   | 'notBackup'
   | 'tooLarge'
   | 'unsupportedZip';
-
-const LOW_SPACE_BYTE_COUNT = 50_000_000;
 
 /** A failure that has its own message for the user. */
 export class BackupError extends Error {
@@ -45,16 +44,8 @@ export async function assertFreeSpace(
   }
 }
 
-/**
- * Returns the error to report for a failed write. The platforms share no error code for a full
- * disk, so call it before deleting the partial files, while the free space still shows the cause.
- */
+/** Returns the error to report for a failed write. Call it before deleting the partial files. */
 export async function explainWriteFailure(fileStore: FileStore, error: unknown): Promise<unknown> {
-  if (error instanceof BackupError) return error;
-
-  const freeByteCount = await fileStore.getFreeByteCount();
-  if (freeByteCount >= LOW_SPACE_BYTE_COUNT) return error;
-  return new BackupError('insufficientSpace', `A write failed at freeByteCount ${freeByteCount}`, {
-    cause: error,
-  });
+  if (error instanceof BackupError || !(await isDiskFull(fileStore))) return error;
+  return new BackupError('insufficientSpace', 'A write failed on a full disk', { cause: error });
 }

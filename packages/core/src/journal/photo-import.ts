@@ -1,4 +1,5 @@
 import type { Services } from '../device';
+import { isDiskFull } from '../disk-space';
 import { updateEntryDraft } from './drafts';
 import { runWithPhotoCleanup } from './photo-cleanup';
 import { createPhotoPath, MAX_PHOTO_COUNT, type EntryTarget } from './schema';
@@ -18,12 +19,9 @@ export interface PhotoImportResult {
 
 const MAX_PHOTO_SIDE_PIXELS = 2048;
 
-/** The picker's full-size copy of one photo can need this much. */
-const MIN_FREE_BYTE_COUNT = 50 * 1024 * 1024;
-
-/** Picking, encoding and storing all write files, and no native error has a code for a full disk. */
+/** Picking, encoding and storing all write files, so a full disk can fail each of them. */
 async function classifyFailure({ fileStore }: PhotoImportServices): Promise<PhotoImportFailure> {
-  return (await fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT ? 'diskFull' : 'unreadable';
+  return (await isDiskFull(fileStore)) ? 'diskFull' : 'unreadable';
 }
 
 async function storePhotos(
@@ -55,6 +53,7 @@ export async function importPhotos(
   services: PhotoImportServices,
   target: EntryTarget,
   photoPaths: string[],
+  signal?: AbortSignal,
 ): Promise<PhotoImportResult> {
   const { photoPicker } = services;
   const maxCount = MAX_PHOTO_COUNT - photoPaths.length;
@@ -66,7 +65,8 @@ export async function importPhotos(
   try {
     const uris = await photoPicker.pickPhotos(maxCount).catch(() => null);
     if (uris === null) return { photoPaths, failure: await classifyFailure(services) };
-    if (uris.length === 0) return { photoPaths, failure: null };
+    // The picker closes before it has downloaded cloud photos, so the editor can close meanwhile.
+    if (uris.length === 0 || signal?.aborted) return { photoPaths, failure: null };
 
     return await runWithPhotoCleanup(services, () =>
       storePhotos(services, target, photoPaths, uris.slice(0, maxCount)),
