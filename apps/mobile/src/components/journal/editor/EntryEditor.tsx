@@ -6,8 +6,8 @@ import { EntryHeading, type EntryHeadingProps } from './EntryHeading';
 import { NoteInput } from './NoteInput';
 import { PhotoAccessDialog } from './PhotoAccessDialog';
 import { PhotoField } from './PhotoField';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useEntryEditor } from '../../../hooks/useEntryEditor';
-import { navigateBack } from '../../../lib/navigation';
 import { DiscardGuard } from '../../ui/DiscardGuard';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -32,13 +32,14 @@ const SAVED_ENTRY_WARNING = {
 export function EntryEditor({ target, initialState, ...headingProps }: EntryEditorProps) {
   const { savedContent, draftContent } = initialState;
   const { content, photoImport, ...editor } = useEntryEditor(target, initialState);
+  const closeScreen = useCloseScreen();
   const [deletionStep, setDeletionStep] = useState<'none' | 'confirming' | 'done'>('none');
   const isFinished = editor.isSaved || deletionStep === 'done';
 
   // An effect, so that the guard is off before the screen closes.
   useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+    if (isFinished) closeScreen();
+  }, [closeScreen, isFinished]);
 
   return (
     <Screen

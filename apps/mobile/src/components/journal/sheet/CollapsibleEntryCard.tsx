@@ -32,32 +32,34 @@ export function CollapsibleEntryCard({ entry, onOpenMenu }: CollapsibleEntryCard
 
   return (
     <Animated.View layout={collapseTransition} style={useCardStyle()}>
-      <PressableScale
-        label={summary ? `Entry of ${timestamp}, ${summary}` : `Entry of ${timestamp}`}
-        aria-expanded={!entry.collapsed}
-        onPress={() => toggle.mutate(entry)}
-        style={styles.header}
-      >
-        <View style={[styles.headerText, !entry.collapsed && styles.besideMenuButton]}>
-          <AppText variant="small" color={colors.textMuted}>
-            {timestamp}
-          </AppText>
-          {summary !== undefined && <AppText numberOfLines={1}>{summary}</AppText>}
-        </View>
-        <Icon name={chevron} size={sizes.icon} color={colors.textMuted} />
-      </PressableScale>
+      <View>
+        <PressableScale
+          label={summary ? `Entry of ${timestamp}, ${summary}` : `Entry of ${timestamp}`}
+          aria-expanded={!entry.collapsed}
+          onPress={() => toggle.mutate(entry)}
+          style={styles.header}
+        >
+          <View style={[styles.headerText, !entry.collapsed && styles.besideMenuButton]}>
+            <AppText variant="small" color={colors.textMuted}>
+              {timestamp}
+            </AppText>
+            {summary !== undefined && <AppText numberOfLines={1}>{summary}</AppText>}
+          </View>
+          <Icon name={chevron} size={sizes.icon} color={colors.textMuted} />
+        </PressableScale>
+        {!entry.collapsed && onOpenMenu && (
+          <EntryMenuButton
+            timestamp={timestamp}
+            onPress={() => onOpenMenu(entry)}
+            style={styles.menuButton}
+          />
+        )}
+      </View>
       {!entry.collapsed && (
         <View style={styles.body}>
           {entry.text !== '' && <AppText>{entry.text}</AppText>}
           <PhotoThumbnails paths={entry.photoPaths} />
         </View>
-      )}
-      {!entry.collapsed && onOpenMenu && (
-        <EntryMenuButton
-          timestamp={timestamp}
-          onPress={() => onOpenMenu(entry)}
-          style={styles.menuButton}
-        />
       )}
     </Animated.View>
   );
@@ -74,6 +76,12 @@ const styles = StyleSheet.create({
   },
   headerText: { flex: 1 },
   besideMenuButton: { paddingRight: sizes.touchTarget },
-  menuButton: { position: 'absolute', top: 0, right: sizes.touchTarget },
+  menuButton: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -9,6 +9,7 @@ import { collapseTransition, CollapsibleEntryCard } from './CollapsibleEntryCard
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme';
+import { SheetFooter } from '../../ui/SheetFooter';
 import { SHEET_HANDLE_HEIGHT, SheetFrame } from '../../ui/SheetFrame';
 import { EntryMenu } from '../EntryMenu';
 
@@ -72,14 +73,7 @@ export function EntryListSheet({
           onContentSizeChange={(_width, height) => setListHeight(height)}
           contentContainerStyle={{ paddingBottom: footer ? 0 : bottomInset }}
         />
-        {footer ? (
-          <View
-            onLayout={handleFooterLayout}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
-          >
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <SheetFooter onLayout={handleFooterLayout}>{footer}</SheetFooter> : null}
       </SheetFrame>
       <EntryMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />
     </>
@@ -94,5 +88,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   cell: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

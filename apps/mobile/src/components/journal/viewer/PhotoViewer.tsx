@@ -7,8 +7,8 @@ import { PhotoControls } from './PhotoControls';
 import { usePhotoPager } from './usePhotoPager';
 import { usePhotoZoom } from './usePhotoZoom';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { navigateBack } from '../../../lib/navigation';
 import { spacing } from '../../../theme';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -23,6 +23,7 @@ const PAGE_GAP = spacing.lg;
 
 export function PhotoViewer({ paths, initialIndex }: PhotoViewerProps) {
   const { width } = useWindowDimensions();
+  const closeScreen = useCloseScreen();
   const [viewport, handleViewportLayout] = useLayoutSize();
   const [index, setIndex] = useState(initialIndex);
   const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
@@ -39,7 +40,7 @@ export function PhotoViewer({ paths, initialIndex }: PhotoViewerProps) {
     .enabled(!zoom.isZoomed)
     .direction(Directions.DOWN)
     .runOnJS(true)
-    .onStart(navigateBack);
+    .onStart(closeScreen);
   const gesture = Gesture.Simultaneous(zoom.gesture, Gesture.Race(pager.gesture, closeGesture));
 
   const title = `Photo ${index + 1} of ${paths.length}`;
