@@ -1,6 +1,7 @@
 import type { ExternalFiles, ReadableFile, WritableFile } from '@starwend/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -13,7 +14,7 @@ const ARCHIVE_TYPES = [
   'application/octet-stream',
 ];
 
-/** Each purpose has a fixed directory, so the next use deletes whatever a killed app left in it. */
+/** Returns an empty directory under `exports`, which `fileStore.clearCache` deletes at launch. */
 function resetTemporaryDirectory(purpose: 'backup' | 'calendar' | 'restore'): Directory {
   const directory = new Directory(Paths.cache, 'exports', purpose);
   if (directory.exists) directory.delete();
@@ -31,6 +32,12 @@ async function runCleanupSteps(...steps: (() => void)[]): Promise<void> {
   await Promise.allSettled(steps.map(runAsPromise));
 }
 
+async function copyProviderFile(source: File, destination: File): Promise<void> {
+  await source.copy(destination);
+  // A provider can serve a file through a pipe. `copy` takes a pipe's size of 0 for an empty file.
+  if (destination.size === 0) await copyAsync({ from: source.uri, to: destination.uri });
+}
+
 async function pickArchive(): Promise<ReadableFile | null> {
   // The picker's own copy would run on the main thread and freeze the app for a large file.
   const { assets } = await getDocumentAsync({ type: ARCHIVE_TYPES, copyToCacheDirectory: false });
@@ -42,7 +49,7 @@ async function pickArchive(): Promise<ReadableFile | null> {
   try {
     // iOS hands over a copy. Android hands over the user's own file, which may not be seekable.
     const file = new File(temporaryDirectory, 'backup.zip');
-    await (Platform.OS === 'ios' ? pickedFile.move(file) : pickedFile.copy(file));
+    await (Platform.OS === 'ios' ? pickedFile.move(file) : copyProviderFile(pickedFile, file));
 
     const handle = file.open(FileMode.ReadOnly);
     return {
@@ -82,7 +89,7 @@ async function createArchive(fileName: string): Promise<WritableFile | null> {
   };
 }
 
-/** The file stays until the next export: on Android, an app can read it after the sheet closes. */
+/** The file stays in the cache: on Android, an app can read it after the sheet closes. */
 async function shareCalendarFile(fileName: string, text: string): Promise<void> {
   const file = new File(resetTemporaryDirectory('calendar'), fileName);
   file.write(text);

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -176,6 +177,17 @@ describe('pickArchive', () => {
     await (await externalFiles.pickArchive()).close();
 
     expect(readUserFiles()).toEqual({ [FILE_NAME]: [1] });
+  });
+
+  it('streams a file that an Android provider serves through a pipe', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (file) => file.create());
+    copyAsync.mockImplementation(async ({ from, to }) =>
+      new File(to).write(new File(from).bytesSync()),
+    );
+    selectFile(1, 2, 3);
+
+    expect((await externalFiles.pickArchive()).byteCount).toBe(3);
   });
 
   it("deletes the picker's copy on iOS", async () => {
