@@ -4,15 +4,18 @@ import { RestoreCard } from '../../src/components/backup/RestoreCard';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { ScreenScrollView } from '../../src/components/ui/ScreenScrollView';
+import { useGoals } from '../../src/hooks/useGoals';
 
 export default function BackupScreen() {
+  const isPhoneEmpty = useGoals().data?.length === 0;
+
   return (
     <Screen>
       <ScreenHeader title="Back up and restore" />
       <ScreenScrollView>
-        <BackupStatus />
-        <BackupCard />
-        <RestoreCard />
+        <BackupStatus isPhoneEmpty={isPhoneEmpty} />
+        {!isPhoneEmpty && <BackupCard />}
+        <RestoreCard isPrimary={isPhoneEmpty} />
       </ScreenScrollView>
     </Screen>
   );

@@ -56,6 +56,7 @@ test('backing up', async ({ page }) => {
 
 test('files that cannot be restored', async ({ page }) => {
   await openPreview(page, { url });
+  await saveScreenshotWithHeading(page, 'Nothing to back up yet', 'backup-empty');
 
   const refusals = [
     ['This file is incomplete', 'restore-truncated', archive.subarray(0, 5000)],

@@ -1,4 +1,10 @@
-import { createBackup, openBackup, restoreBackup, type OpenedBackup } from '@starwend/core';
+import {
+  createBackup,
+  hasActiveReminders,
+  openBackup,
+  restoreBackup,
+  type OpenedBackup,
+} from '@starwend/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -41,10 +47,7 @@ export function useOpenBackup() {
 }
 
 function hasReminders({ manifest }: OpenedBackup): boolean {
-  return (
-    manifest.preferences.dailyReminderOn ||
-    manifest.goals.some(({ remindersEnabled, status }) => remindersEnabled && status === 'active')
-  );
+  return manifest.preferences.dailyReminderOn || manifest.goals.some(hasActiveReminders);
 }
 
 /** On success, it shows the restored goals on the home screen. */

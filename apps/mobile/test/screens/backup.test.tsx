@@ -1,8 +1,11 @@
 import { buildJournalDataSet } from '@starwend/core/test/backup-archives';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { flushUpdates, pressButton, renderApp } from '../support/render-app';
 import { suspendNextCall } from '../support/suspend-call';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function renderBackupScreen(options) {
   return renderApp({ url: '/settings/backup', ...buildJournalDataSet(), ...options });
@@ -25,6 +28,13 @@ describe('the backup screen', () => {
     await renderBackupScreen({ settings: { lastBackupAt: '2024-12-01T09:00:00.000Z' } });
 
     expect(screen.getByText(/^A new backup would add/)).toBeOnTheScreen();
+  });
+
+  it('offers only a restore on a phone without goals', async () => {
+    await renderApp({ url: '/settings/backup' });
+
+    expect(screen.getByRole('button', { name: 'Choose a backup' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Back up now' })).not.toBeOnTheScreen();
   });
 
   it('counts what a backup would hold', async () => {
@@ -81,6 +91,16 @@ describe('backing up', () => {
     await pressButton('Back up now');
 
     expect(screen.getByRole('progressbar', { name: 'Photo 1 of 3' })).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake', async () => {
+    const { fileStore } = await renderBackupScreen();
+    suspendNextCall(fileStore, 'readFile');
+    useKeepAwake.mockClear();
+
+    await pressButton('Back up now');
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('returns to the screen without a backup when cancelled', async () => {

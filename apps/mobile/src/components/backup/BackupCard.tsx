@@ -25,7 +25,9 @@ export function BackupCard() {
           />
         </View>
       </ListGroup>
-      <ProgressDialog title="Backing up" task={task} />
+      {task.progress && (
+        <ProgressDialog title="Backing up" progress={task.progress} onCancel={task.cancel} />
+      )}
       <FailureSheet task={task} messages={backupFailureMessages} />
     </>
   );

@@ -6,12 +6,22 @@ import { useDeviceCalendar } from '../../providers/CalendarProvider';
 import { colors, spacing } from '../../theme';
 import { IconMessage, type IconMessageProps } from '../ui/IconMessage';
 
+export interface BackupStatusProps {
+  isPhoneEmpty: boolean;
+}
+
 const MAX_RECENT_AGE_DAYS = 30;
 
 const dueIcon = { icon: 'archive', iconColor: colors.accent } as const;
 const recentIcon = { icon: 'shield-check', iconColor: colors.success } as const;
 
-function useStatusMessage(): IconMessageProps {
+const emptyMessage: IconMessageProps = {
+  ...dueIcon,
+  title: 'Nothing to back up yet',
+  message: 'Coming from another phone?\nBring your sky with you.',
+};
+
+function useLastBackupMessage(): IconMessageProps {
   const { lastBackupAt } = useSettings();
   const { formatters, timeZone, today } = useDeviceCalendar();
   if (lastBackupAt === null) {
@@ -33,10 +43,12 @@ function useStatusMessage(): IconMessageProps {
     : { ...recentIcon, title, message: formatters.formatTimestamp(lastBackupAt) };
 }
 
-export function BackupStatus() {
+export function BackupStatus({ isPhoneEmpty }: BackupStatusProps) {
+  const lastBackupMessage = useLastBackupMessage();
+
   return (
     <View style={styles.status}>
-      <IconMessage {...useStatusMessage()} />
+      <IconMessage {...(isPhoneEmpty ? emptyMessage : lastBackupMessage)} />
     </View>
   );
 }

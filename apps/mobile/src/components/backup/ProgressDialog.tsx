@@ -1,8 +1,8 @@
 import type { BackupProgress } from '@starwend/core';
+import { useKeepAwake } from 'expo-keep-awake';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { BackupTask } from '../../hooks/useBackupTask';
 import { formatNumber } from '../../lib/formatters';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -11,7 +11,8 @@ import { Dialog } from '../ui/Dialog';
 
 export interface ProgressDialogProps {
   title: string;
-  task: BackupTask;
+  progress: BackupProgress;
+  onCancel: () => void;
 }
 
 /** The share of the bar for the step before the photos, and again for the step after them. */
@@ -33,12 +34,13 @@ function describeProgress(progress: BackupProgress): { label: string; percent: n
   }
 }
 
-/** Renders nothing unless `task` reports progress. A stray tap beside it does not cancel. */
-export function ProgressDialog({ title, task }: ProgressDialogProps) {
-  useAnnouncement(task.progress ? title : undefined);
-  if (!task.progress) return null;
+/** It is open while mounted. A tap beside it does not cancel. */
+export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps) {
+  const { label, percent } = describeProgress(progress);
+  useAnnouncement(title);
+  // Auto-lock would suspend the task. Releasing the lock rejects if Android's activity is gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const { label, percent } = describeProgress(task.progress);
   return (
     <Dialog
       title={title}
@@ -64,7 +66,7 @@ export function ProgressDialog({ title, task }: ProgressDialogProps) {
           <ActivityIndicator aria-hidden color={colors.accent} />
         </View>
       </View>
-      <Button label="Cancel" variant="secondary" onPress={task.cancel} />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </Dialog>
   );
 }

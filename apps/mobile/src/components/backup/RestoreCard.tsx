@@ -10,7 +10,11 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { RowContent } from '../ui/RowContent';
 
-export function RestoreCard() {
+export interface RestoreCardProps {
+  isPrimary: boolean;
+}
+
+export function RestoreCard({ isPrimary }: RestoreCardProps) {
   const { task, backup, closeBackup } = useOpenBackup();
 
   return (
@@ -24,13 +28,19 @@ export function RestoreCard() {
       />
       <Button
         label="Choose a backup"
-        variant="secondary"
+        variant={isPrimary ? 'primary' : 'secondary'}
         icon="folder-open"
         isBusy={task.isRunning}
         onPress={task.start}
         style={styles.button}
       />
-      <ProgressDialog title="Checking the backup" task={task} />
+      {task.progress && (
+        <ProgressDialog
+          title="Checking the backup"
+          progress={task.progress}
+          onCancel={task.cancel}
+        />
+      )}
       <FailureSheet task={task} messages={restoreFailureMessages} retryLabel="Choose a file" />
       {backup && <RestoreConfirmation backup={backup} onClose={closeBackup} />}
     </Card>

@@ -39,7 +39,9 @@ export function RestoreConfirmation({ backup, onClose }: RestoreConfirmationProp
       <FailureSheet task={{ ...task, dismissFailure: onClose }} messages={restoreFailureMessages} />
     );
   }
-  if (task.progress) return <ProgressDialog title="Restoring" task={task} />;
+  if (task.progress) {
+    return <ProgressDialog title="Restoring" progress={task.progress} onCancel={task.cancel} />;
+  }
   if (task.isRunning || task.hasSucceeded) return null;
 
   return (
