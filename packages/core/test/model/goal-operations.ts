@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { toModelCheckpoint } from './model';
+import { toModelCheckpoint, type Model } from './model';
 import type { Command, GoalContext, OperationContext, Operations } from './operation';
 import * as core from '../../src';
 
@@ -20,8 +20,17 @@ async function saveDraft({ services, model }: OperationContext, draft: core.Goal
   ];
 }
 
+/** Returns the saved and the unsaved entries. The draft of a new entry has its checkpoint's ID. */
+function getEntryReferences({ checkpoints, drafts, entries }: Model) {
+  const unsavedEntries = drafts
+    .filter((draft) => checkpoints.some(({ id }) => id === draft.id))
+    .map(({ id }) => ({ id, checkpointId: id }));
+  return [...entries, ...unsavedEntries];
+}
+
 function openEditDraft({ storedGoal, model, today }: GoalContext): core.GoalDraft {
-  return core.mergeStoredGoal(core.createEditDraft(storedGoal), storedGoal, model.entries, today);
+  const entries = getEntryReferences(model);
+  return core.mergeStoredGoal(core.createEditDraft(storedGoal), storedGoal, entries, today);
 }
 
 export function createGoal(context: OperationContext): Command {
@@ -89,9 +98,10 @@ export const goalOperations: Operations<GoalContext> = {
     return {
       isInvalid: goal.isArchived,
       async run() {
+        const entries = getEntryReferences(model);
         await saveDraft(context, core.applyPlan(openEditDraft(context), items, context));
         const checkpointIds = model.checkpoints.map(({ id }) => id);
-        for (const entry of model.entries) expect(checkpointIds).toContain(entry.checkpointId);
+        for (const entry of entries) expect(checkpointIds).toContain(entry.checkpointId);
       },
     };
   },
