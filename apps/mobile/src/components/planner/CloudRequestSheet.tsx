@@ -77,6 +77,11 @@ const styles = StyleSheet.create({
   },
   label: { minWidth: LABEL_WIDTH },
   value: { flexGrow: 1, flexBasis: '58%' },
-  privacyNote: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   fill: { flex: 1 },
 });

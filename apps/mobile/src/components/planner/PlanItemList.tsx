@@ -1,5 +1,5 @@
 import type { GoalColor, PlanItem } from '@starwend/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDateFormatters } from '../../providers/CalendarProvider';
 import { colors, goalColors, spacing } from '../../theme';
@@ -11,8 +11,13 @@ export interface PlanItemListProps {
   color: GoalColor;
 }
 
+/** At font scale 1. A date that would leave the title less room moves below it. */
+const MIN_TITLE_WIDTH = 112;
+
 export function PlanItemList({ items, color }: PlanItemListProps) {
   const { formatDate, formatShortDate } = useDateFormatters();
+  const { fontScale } = useWindowDimensions();
+  const titleStyle = [styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }];
 
   return (
     <ListGroup footnote="Drafted by AI. Check that it suits you.">
@@ -27,15 +32,12 @@ export function PlanItemList({ items, color }: PlanItemListProps) {
           <AppText variant="small" color={colors.textMuted} style={styles.position}>
             {index + 1}
           </AppText>
-          <AppText style={styles.title}>{title}</AppText>
-          <AppText
-            variant="smallStrong"
-            color={goalColors[color]}
-            align="right"
-            style={styles.date}
-          >
-            {formatShortDate(dueDate)}
-          </AppText>
+          <View style={styles.fields}>
+            <AppText style={titleStyle}>{title}</AppText>
+            <AppText variant="smallStrong" color={goalColors[color]}>
+              {formatShortDate(dueDate)}
+            </AppText>
+          </View>
         </View>
       ))}
     </ListGroup>
@@ -51,6 +53,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md + spacing.xxs,
   },
   position: { minWidth: spacing.lg },
-  title: { flex: 1 },
-  date: { maxWidth: '40%' },
+  fields: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

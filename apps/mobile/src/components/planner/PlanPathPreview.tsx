@@ -11,7 +11,13 @@ export interface PlanPathPreviewProps {
   checkpointCount: number;
 }
 
-const WINDOW_HEIGHT_FRACTION = 0.22;
+const WINDOW_HEIGHT_FRACTION = 0.24;
+
+/** In a flatter box, the bends of the path overlap. */
+const ASPECT_RATIO = 1.6;
+
+/** The height at which the markers have scale 1. */
+const FULL_SCALE_HEIGHT = 300;
 
 /** The goal's path as it will look when every checkpoint is done. Typing does not redraw it. */
 export const PlanPathPreview = memo(function PlanPathPreview({
@@ -27,13 +33,13 @@ export const PlanPathPreview = memo(function PlanPathPreview({
       states={shape.checkpoints.map((): CheckpointState => 'done')}
       color={color}
       layout="diagonal"
-      maxScale={0.75}
-      style={[styles.preview, { height }]}
+      maxScale={height / FULL_SCALE_HEIGHT}
+      style={[styles.preview, { width: height * ASPECT_RATIO, height }]}
     />
   );
 });
 
 const styles = StyleSheet.create({
   // The drawing has its own margin, for the markers' glow.
-  preview: { margin: -spacing.md },
+  preview: { alignSelf: 'center', marginVertical: -spacing.md },
 });

@@ -22,7 +22,7 @@ export interface TemplateCardProps {
   onPress: () => void;
 }
 
-const THUMBNAIL_HEIGHT = 104;
+const MIN_THUMBNAIL_HEIGHT = 104;
 
 export function TemplateCard({ template, color, width, onPress }: TemplateCardProps) {
   const today = useToday();
@@ -53,7 +53,7 @@ export function TemplateCard({ template, color, width, onPress }: TemplateCardPr
         layout="diagonal"
         maxScale={0.42}
         width={width - sizes.border * 2}
-        height={THUMBNAIL_HEIGHT}
+        height={Math.max(MIN_THUMBNAIL_HEIGHT, Math.round(width / 2))}
       />
       <View style={styles.text}>
         <AppText variant="heading">{template.title}</AppText>
