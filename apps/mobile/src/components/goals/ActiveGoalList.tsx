@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { DraggableGoalCard } from './DraggableGoalCard';
 import { GoalCard } from './GoalCard';
@@ -21,9 +21,13 @@ export interface ActiveGoalListProps {
 /** The library's default makes a dragged card translucent. */
 const CELL_ANIMATIONS = { opacity: 1 };
 
-export function ActiveGoalList({ goals }: ActiveGoalListProps) {
+export function ActiveGoalList({ goals: cachedGoals }: ActiveGoalListProps) {
   const [listGesture] = useState(() => Gesture.Pan().withTestId('goal-list-drag'));
   const { mutate: reorderGoals } = useReorderGoals();
+  // The list resets its cells in the first render after a drop, and the query cache notifies later.
+  // Without this state, the cards would return to their previous order in between.
+  const [lastMove, setLastMove] = useState<{ source: Goal[]; result: Goal[] }>();
+  const goals = lastMove?.source === cachedGoals ? lastMove.result : cachedGoals;
 
   function moveGoal(fromIndex: number, toIndex: number) {
     const goal = goals[fromIndex];
@@ -31,6 +35,7 @@ export function ActiveGoalList({ goals }: ActiveGoalListProps) {
     if (!goal || !targetGoal) return;
 
     const message = `${goal.title} moved to position ${toIndex + 1} of ${goals.length}`;
+    setLastMove({ source: cachedGoals, result: reorderItems(goals, fromIndex, toIndex) });
     reorderGoals(
       { goalId: goal.id, targetGoalId: targetGoal.id },
       { onSuccess: () => announceMessage(message) },

@@ -29,6 +29,7 @@ export function ArchivedGoalList({ goals }: ArchivedGoalListProps) {
       data={goals}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <GoalCard goal={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
       indicatorStyle="white"
       contentContainerStyle={listPadding}
     />

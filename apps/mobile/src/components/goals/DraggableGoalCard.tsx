@@ -1,7 +1,9 @@
 import type { Goal } from '@starwend/core';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { GoalCard } from './GoalCard';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -31,10 +33,16 @@ export function DraggableGoalCard({
   const startListDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const playHaptic = useHaptics();
+  const isHandlePressed = useSharedValue(false);
 
   function startDrag() {
     playHaptic('light');
     startListDrag();
+  }
+
+  // The list ends a drag only on a release, so one that started after its release would not end.
+  function startDragIfPressed() {
+    if (isHandlePressed.get()) startDrag();
   }
 
   // This gesture activates before the list can scroll, and only the list's drag runs beside it.
@@ -42,8 +50,11 @@ export function DraggableGoalCard({
     .withTestId(`goal-handle-${index}`)
     .minDistance(0)
     .simultaneousWithExternalGesture(listGesture)
-    .runOnJS(true)
-    .onBegin(startDrag);
+    .onBegin(() => {
+      isHandlePressed.set(true);
+      scheduleOnRN(startDragIfPressed);
+    })
+    .onFinalize(() => isHandlePressed.set(false));
 
   return (
     <View>
