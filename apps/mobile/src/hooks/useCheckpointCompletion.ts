@@ -6,6 +6,7 @@ import {
   type Checkpoint,
   type Goal,
 } from '@starwend/core';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useGoalMutation } from './useGoals';
@@ -42,6 +43,7 @@ export function useCheckpointCompletion(goal: Goal) {
   const completeMutation = useGoalMutation(completeCheckpoint);
   const revertMutation = useGoalMutation(revertCheckpointCompletion);
   const isMotionReduced = useIsMotionReduced();
+  const isScreenFocused = useIsFocused();
   const playHaptic = useHaptics();
   const playTone = useTones();
 
@@ -55,21 +57,26 @@ export function useCheckpointCompletion(goal: Goal) {
     playTone(getCompletionTones(checkpoint).finalDegree, FINAL_TONE_VOLUME);
   }
 
+  function showUndoToast(checkpoint: Checkpoint, { hasNoteAction }: { hasNoteAction: boolean }) {
+    const noteAction = { label: 'Add a note', onPress: () => navigateToEntryEditor(checkpoint.id) };
+    const undoAction = { label: 'Undo', onPress: () => revertMutation.mutate(checkpoint) };
+
+    showToast({
+      message: formatToastMessage(checkpoint),
+      icon: 'sparkle',
+      actions: hasNoteAction ? [noteAction, undoAction] : [undoAction],
+    });
+  }
+
   function finishCompletion(checkpoint: Checkpoint) {
     const isGoalComplete = goal.checkpoints.every(
       ({ id, status }) => status === 'done' || id === checkpoint.id,
     );
-    const noteAction = { label: 'Add a note', onPress: () => navigateToEntryEditor(checkpoint.id) };
-    const undoAction = { label: 'Undo', onPress: () => revertMutation.mutate(checkpoint) };
 
     setCompletion(null);
-    if (isGoalComplete) navigateToGoalSummary(goal.id);
-    showToast({
-      message: formatToastMessage(checkpoint),
-      icon: 'sparkle',
-      // The summary has its own button for a note.
-      actions: isGoalComplete ? [undoAction] : [noteAction, undoAction],
-    });
+    if (isGoalComplete && isScreenFocused) navigateToGoalSummary(goal.id);
+    // The summary has its own button for a note.
+    showUndoToast(checkpoint, { hasNoteAction: !isGoalComplete });
   }
 
   const handleLeadingTone = useEffectEvent(playTone);
@@ -90,6 +97,12 @@ export function useCheckpointCompletion(goal: Goal) {
     ];
     return () => timers.forEach(clearTimeout);
   }, [animatedCheckpoint]);
+
+  // The completion is already stored, so closing the screen mid-animation must still offer Undo.
+  const handleUnmount = useEffectEvent(() => {
+    if (animatedCheckpoint) showUndoToast(animatedCheckpoint, { hasNoteAction: true });
+  });
+  useEffect(() => () => handleUnmount(), []);
 
   function startCompletion(checkpoint: Checkpoint) {
     // An earlier Undo would change the goal underneath the animation.

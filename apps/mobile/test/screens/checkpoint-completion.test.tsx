@@ -4,20 +4,17 @@ import { AccessibilityInfo } from 'react-native';
 
 import { PathHighlight } from '../../src/components/checkpoint-path/PathHighlight';
 import { completionTiming } from '../../src/lib/completion-timing';
-import { getStoredGoal, queryButton, renderGoalDetail } from '../support/goal-detail';
+import { navigateToEntryEditor } from '../../src/lib/navigation';
+import {
+  finishAnimation,
+  getStoredGoal,
+  queryButton,
+  renderGoalDetail,
+  startCompletion,
+} from '../support/goal-detail';
 import { advanceTime, flushUpdates, pressButton, restartApp } from '../support/render-app';
 
 const REDUCED_MOTION = { settings: { reduceMotion: true } };
-
-async function startCompletion(rowName) {
-  await pressButton(rowName);
-  await pressButton('Illuminate');
-}
-
-async function finishAnimation() {
-  await advanceTime(completionTiming.endMs);
-  await flushUpdates();
-}
 
 async function completeSecondCheckpoint(options) {
   const services = await renderGoalDetail(buildGoal(), options);
@@ -161,6 +158,38 @@ describe('completing a checkpoint', () => {
   });
 });
 
+describe('leaving during the animation', () => {
+  it('goes back with the Back button', async () => {
+    await renderGoalDetail(buildGoal());
+    await startCompletion(/^Run 10 km,/);
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('offers Undo on the previous screen', async () => {
+    const services = await renderGoalDetail(buildGoal());
+    await startCompletion(/^Run 10 km,/);
+    await pressButton('Back');
+
+    await pressButton('Undo');
+
+    expect((await getStoredGoal(services)).checkpoints[1].status).toBe('pending');
+  });
+
+  it('opens no summary over a screen that covers the goal', async () => {
+    const goal = buildGoal({ checkpoints: [{}] });
+    await renderGoalDetail(goal);
+    await startCompletion(/^Checkpoint 1,/);
+    act(() => navigateToEntryEditor(goal.checkpoints[0].id));
+
+    await finishAnimation();
+
+    expect(screen).toHavePathname('/journal/editor');
+  });
+});
+
 describe('reverting a completion', () => {
   it('makes the checkpoint pending with Undo', async () => {
     const services = await completeSecondCheckpoint();
@@ -192,58 +221,5 @@ describe('reverting a completion', () => {
     await pressButton('Dismiss');
 
     expect(queryButton(/^Checkpoint 1,.* not lit, 1 entry$/)).toBeOnTheScreen();
-  });
-});
-
-describe('completing the last pending checkpoint', () => {
-  async function completeGoal({ hasMotion = false } = {}) {
-    const goal = buildGoal({ checkpoints: [{ status: 'done' }, {}] });
-    const settings = { reduceMotion: !hasMotion };
-    const services = await renderGoalDetail(goal, { now: '2025-01-31T12:00:00.000Z', settings });
-    await startCompletion(/^Checkpoint 2,/);
-    if (hasMotion) await finishAnimation();
-    return services;
-  }
-
-  it('shows the summary after the animation', async () => {
-    await completeGoal({ hasMotion: true });
-
-    expect(screen.getByText('Constellation complete')).toBeOnTheScreen();
-    expect(screen.getByLabelText('2 stars lit')).toBeOnTheScreen();
-    expect(screen.getByLabelText('30 days')).toBeOnTheScreen();
-  });
-
-  it('returns to the active goal with Undo', async () => {
-    await completeGoal();
-
-    await pressButton('Undo');
-
-    expect(screen.getByText('1 of 2 lit · 59 days left')).toBeOnTheScreen();
-  });
-
-  it('keeps Undo working on the home screen', async () => {
-    const services = await completeGoal();
-    await pressButton('Back to your sky');
-
-    await pressButton('Undo');
-
-    expect((await getStoredGoal(services)).status).toBe('active');
-  });
-
-  it('opens the entry editor from the summary', async () => {
-    await completeGoal();
-
-    await pressButton('Write about it');
-
-    expect(screen).toHavePathname('/journal/editor');
-  });
-
-  it('opens a closed summary again', async () => {
-    await completeGoal();
-    await pressButton('Close');
-
-    await pressButton('View constellation');
-
-    expect(screen.getByText('Constellation complete')).toBeOnTheScreen();
   });
 });

@@ -38,9 +38,9 @@ export function GoalDetail({ goal, selectedCheckpointId, onSelectCheckpoint }: G
       background={<AnimatedBackground scrollY={scrollY} />}
       toastClearance={getSuggestedActionClearance(status)}
     >
+      <GoalToolbar goal={goal} scrollY={scrollY} />
       {/* Without this, the second tap of a double tap would open the row behind the sheet. */}
       <View pointerEvents={completion ? 'none' : 'auto'} collapsable={false} style={styles.content}>
-        <GoalToolbar goal={goal} scrollY={scrollY} />
         <CheckpointList
           goal={visibleGoal}
           completion={completion}

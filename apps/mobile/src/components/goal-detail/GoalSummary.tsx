@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GoalTitle } from './GoalTitle';
 import { SummaryDrawing } from './SummaryDrawing';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useEntryCounts } from '../../hooks/useJournal';
 import { formatNumber } from '../../lib/formatters';
-import { navigateBack, navigateHome, navigateToEntryEditor } from '../../lib/navigation';
+import { navigateHome, navigateToEntryEditor } from '../../lib/navigation';
 import { useDateFormatters } from '../../providers/CalendarProvider';
 import { colors, goalColors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -41,6 +42,7 @@ function Statistic({ count, singular, plural }: StatisticProps) {
 
 export function GoalSummary({ goal, completion }: GoalSummaryProps) {
   const bottomInset = useBottomInset();
+  const closeScreen = useCloseScreen();
   const { formatLongDate } = useDateFormatters();
   const entryCounts = useEntryCounts(goal.id).data;
   const finalCheckpoint = goal.checkpoints.at(-1);
@@ -48,7 +50,7 @@ export function GoalSummary({ goal, completion }: GoalSummaryProps) {
   return (
     <View style={styles.summary}>
       <View style={styles.closeButton}>
-        <IconButton label="Close" icon="x" onPress={navigateBack} />
+        <IconButton label="Close" icon="x" onPress={closeScreen} />
       </View>
       <SummaryDrawing goal={goal} />
       <ScrollView
