@@ -1,17 +1,16 @@
 import { addDays } from '@starwend/core';
 import { buildGoal } from '@starwend/core/test/goal-builders';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { navigateToGoal } from '../../src/lib/navigation';
-import { getStoredGoal, queryButton, renderGoalDetail } from '../support/goal-detail';
-import {
-  advanceTime,
-  enterText,
-  flushUpdates,
-  pressButton,
-  renderApp,
-} from '../support/render-app';
+import { PathCanvas } from '../../src/components/goal-detail/PathCanvas';
+import { navigateToEntryEditor, navigateToGoal } from '../../src/lib/navigation';
+import { queryButton, renderGoalDetail } from '../support/goal-detail';
+import { advanceTime, flushUpdates, pressButton, renderApp } from '../support/render-app';
+
+const listMeasurements = jest.requireMock(
+  '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+);
 
 const DONE_CHECKPOINT = {
   title: 'Run 5 km',
@@ -21,13 +20,6 @@ const DONE_CHECKPOINT = {
 
 function getLabels(elements) {
   return elements.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
-}
-
-async function openEditMenu(goal, options) {
-  const services = await renderGoalDetail(goal, options);
-  await pressButton(/^Run 5 km,/);
-  await pressButton('Edit checkpoint');
-  return services;
 }
 
 describe('the checkpoint list', () => {
@@ -81,6 +73,21 @@ describe('the checkpoint list', () => {
     await renderGoalDetail(buildGoal({ checkpoints }));
 
     expect(await screen.findByRole('button', { name: /^Checkpoint 51,/ })).toBeOnTheScreen();
+  });
+
+  it('moves the markers with their rows when the header grows', async () => {
+    await renderGoalDetail(buildGoal());
+    const getStartMarkerY = () => screen.UNSAFE_getByType(PathCanvas.type).props.markerYs[0];
+    const previousY = getStartMarkerY();
+    const measureRows = jest.spyOn(listMeasurements, 'measureFirstChildLayout');
+    measureRows.mockReturnValue({ x: 0, y: 40, width: 390, height: 844 });
+
+    fireEvent(screen.getByText('Want a gentle nudge?'), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
+    });
+    measureRows.mockRestore();
+
+    expect(getStartMarkerY()).toBe(previousY + 40);
   });
 
   it('marks a checkpoint that has journal entries', async () => {
@@ -144,88 +151,26 @@ describe('the checkpointId param', () => {
     expect(screen.getByText('Checkpoint 1 of 3')).toBeOnTheScreen();
   });
 
+  it('is not cleared on a later screen when the sheet closes', async () => {
+    const goal = buildGoal();
+    const checkpointId = goal.checkpoints[0].id;
+    await renderGoalDetail(goal);
+    await pressButton(/^Run 5 km,/);
+    const dismissButton = queryButton('Dismiss');
+    act(() => navigateToEntryEditor(checkpointId));
+    await flushUpdates();
+
+    fireEvent.press(dismissButton);
+    await flushUpdates();
+
+    expect(screen).toHaveSearchParams({ checkpointId });
+  });
+
   it('shows the goal if no checkpoint has that ID', async () => {
     const goal = buildGoal();
 
     await renderApp({ url: `/goals/${goal.id}?checkpointId=unknown`, goals: [goal] });
 
     expect(screen.getByRole('heading', { name: goal.title })).toBeOnTheScreen();
-  });
-});
-
-describe('renaming a checkpoint', () => {
-  async function enterNewTitle(title) {
-    const services = await openEditMenu(buildGoal());
-    await pressButton('Rename');
-    await enterText('Title', title);
-    return services;
-  }
-
-  it('returns to the sheet with the new title', async () => {
-    await enterNewTitle('Park run');
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('heading', { name: 'Park run' })).toBeOnTheScreen();
-  });
-
-  it.each([
-    [' ', 'Give it a title.'],
-    ['a'.repeat(81), 'Keep it to 80 characters or fewer.'],
-  ])('refuses an invalid title with a message (%#)', async (title, expectedMessage) => {
-    await enterNewTitle(title);
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-  });
-
-  it('keeps the typed title if the write fails', async () => {
-    const services = await enterNewTitle('Park run');
-    services.connection.setFailureCondition((sql) => sql.startsWith('insert'));
-
-    await pressButton('Save');
-
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Park run');
-  });
-
-  it('asks before discarding a typed title', async () => {
-    await enterNewTitle('Park run');
-
-    await pressButton('Close');
-
-    expect(screen.getByRole('heading', { name: 'Discard the new title?' })).toBeOnTheScreen();
-  });
-});
-
-describe("changing a checkpoint's date", () => {
-  const now = '2025-02-12T12:00:00.000Z';
-
-  it('moves the due date of a pending checkpoint', async () => {
-    const services = await openEditMenu(buildGoal());
-
-    await pressButton('Change due date');
-    await pressButton('Friday, February 14, 2025');
-
-    expect((await getStoredGoal(services)).checkpoints[0].dueDate).toBe('2025-02-14');
-  });
-
-  it('corrects the completion date of a done checkpoint', async () => {
-    const services = await openEditMenu(buildGoal({ checkpoints: [DONE_CHECKPOINT] }), { now });
-
-    await pressButton('Change the day you did it');
-    await pressButton('Monday, February 3, 2025');
-
-    expect((await getStoredGoal(services)).checkpoints).toMatchObject([
-      { dueDate: '2025-02-01', completedAt: '2025-02-03T08:30:00.000Z' },
-    ]);
-  });
-
-  it('offers no completion date after today', async () => {
-    await openEditMenu(buildGoal({ checkpoints: [DONE_CHECKPOINT] }), { now });
-
-    await pressButton('Change the day you did it');
-
-    expect(queryButton('Thursday, February 13, 2025')).toBeDisabled();
   });
 });

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { getGoalProgress, type Goal } from '@starwend/core';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
+import { CheckpointListHeader } from './CheckpointListHeader';
 import { CheckpointRow } from './CheckpointRow';
-import { GoalHeading } from './GoalHeading';
 import { buildListItems, type ListItem } from './list-items';
 import { PathCanvas } from './PathCanvas';
 import { StartRow } from './StartRow';
@@ -16,8 +16,7 @@ import type { ActiveCompletion } from '../../hooks/useCheckpointCompletion';
 import { useEntryCounts } from '../../hooks/useJournal';
 import { useToday } from '../../providers/CalendarProvider';
 import { useIsMotionReduced } from '../../providers/MotionProvider';
-import { spacing } from '../../theme';
-import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
+import { useCanvasScrollProps } from '../checkpoint-path/useCanvasScrollProps';
 
 export interface CheckpointListProps {
   goal: Goal;
@@ -44,9 +43,7 @@ export function CheckpointList({ goal, completion, scrollY, onSelect }: Checkpoi
   const items = useMemo(() => buildListItems(goal, today), [goal, today]);
   const { nextCheckpoint } = getGoalProgress(goal, today);
   const { listRef, markerYs, updateMarkerYs, scrollIntoView } = useListLayout(items);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollY.set(contentOffset.y);
-  });
+  const scrollProps = useCanvasScrollProps(scrollY);
 
   const completedId = completion?.checkpoint.id;
   const handleCompletionStart = useEffectEvent((checkpointId: string) =>
@@ -97,18 +94,10 @@ export function CheckpointList({ goal, completion, scrollY, onSelect }: Checkpoi
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={renderItem}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <GoalHeading goal={goal} />
-            <ReminderOfferCard goal={goal} />
-          </View>
-        }
-        // Otherwise the list would follow its top row when a new due date moves that row.
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<CheckpointListHeader goal={goal} />}
         onCommitLayoutEffect={updateMarkerYs}
         onLoad={scrollToNextCheckpoint}
-        onScroll={handleScroll}
-        scrollEventThrottle={1}
+        {...scrollProps}
       />
     </View>
   );
@@ -116,10 +105,4 @@ export function CheckpointList({ goal, completion, scrollY, onSelect }: Checkpoi
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
 });

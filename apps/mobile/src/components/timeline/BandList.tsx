@@ -2,11 +2,12 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import { BandRow, type BandRowProps } from './BandRow';
 import type { Band } from './useBands';
 import { useIsMotionReduced } from '../../providers/MotionProvider';
+import { useCanvasScrollProps } from '../checkpoint-path/useCanvasScrollProps';
 
 /** The y of each row in and near the viewport, by its index. */
 export type RowOffsets = Map<number, number>;
@@ -48,9 +49,7 @@ export const BandList = memo(function BandList({
   const scrolledIndex = useRef<number>(undefined);
   const isMotionReduced = useIsMotionReduced();
   const focusedIndex = bands.findIndex(({ isFocused }) => isFocused);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
-    scrollY.set(contentOffset.y),
-  );
+  const scrollProps = useCanvasScrollProps(scrollY);
 
   function handleListLayout() {
     const list = listRef.current;
@@ -86,14 +85,9 @@ export const BandList = memo(function BandList({
       renderItem={({ item }) => <BandRow band={item} {...rowProps} />}
       renderScrollComponent={renderScrollView}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
       alwaysBounceVertical={false}
-      // Android's overscroll stretches the rows, which would move them off the canvas.
-      overScrollMode="never"
-      indicatorStyle="white"
-      scrollEventThrottle={1}
-      onScroll={handleScroll}
       onCommitLayoutEffect={handleListLayout}
+      {...scrollProps}
     />
   );
 });
