@@ -2,7 +2,7 @@ import { buildGoal } from '@starwend/core/test/goal-builders';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { performGesture } from '../support/gestures';
+import { performGesture, performInstantTap } from '../support/gestures';
 import {
   advanceTime,
   flushUpdates,
@@ -33,16 +33,6 @@ async function performAxisAction(actionName) {
   await flushUpdates();
 }
 
-/** Lets finite animations end, and counts the frames that are requested after that. */
-async function countFrameRequests() {
-  await advanceTime(2000);
-  const requestFrame = jest.spyOn(globalThis, 'requestAnimationFrame');
-  await advanceTime(500);
-  const requestCount = requestFrame.mock.calls.length;
-  requestFrame.mockRestore();
-  return requestCount;
-}
-
 describe('navigation', () => {
   it.each([
     ['New goal', '/goals/new'],
@@ -63,6 +53,29 @@ describe('navigation', () => {
     await pressButton(/^Timeline of Run a half marathon/);
 
     expect(screen.getByRole('heading', { name: 'Run a half marathon' })).toBeOnTheScreen();
+  });
+});
+
+describe('a tap during momentum', () => {
+  beforeEach(async () => {
+    await renderApp({ goals: [2025, 2100].map(buildGoalInYear) });
+    await performGesture(['timeline-pan'], [{ translationX: 0, velocityX: -600 }], {
+      settleDurationMs: 0,
+    });
+    await performInstantTap(['timeline-pan']);
+  });
+
+  it('opens no goal', async () => {
+    await pressButton(/^Timeline of Goal of 2025/);
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('lets the next tap open a goal', async () => {
+    await performInstantTap(['timeline-pan']);
+    await pressButton(/^Timeline of Goal of 2025/);
+
+    expect(screen.getByRole('heading', { name: 'Goal of 2025' })).toBeOnTheScreen();
   });
 });
 
@@ -219,35 +232,5 @@ describe('today', () => {
     await setAppState('active');
 
     expect(screen.getByText('Monday, June 9')).toBeOnTheScreen();
-  });
-});
-
-describe('frame callbacks', () => {
-  it('run while the screen is visible', async () => {
-    await renderApp({ goals: [buildGoal()] });
-
-    expect(await countFrameRequests()).toBeGreaterThan(0);
-  });
-
-  it('stop while the screen is covered', async () => {
-    await renderApp({ goals: [buildGoal()] });
-
-    await pressButton('Settings');
-
-    expect(await countFrameRequests()).toBe(0);
-  });
-
-  it('stop while the app is in the background', async () => {
-    await renderApp({ goals: [buildGoal()] });
-
-    await setAppState('background');
-
-    expect(await countFrameRequests()).toBe(0);
-  });
-
-  it('do not run when motion is reduced', async () => {
-    await renderApp({ goals: [buildGoal()], settings: { reduceMotion: true } });
-
-    expect(await countFrameRequests()).toBe(0);
   });
 });

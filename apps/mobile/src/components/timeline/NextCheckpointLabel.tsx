@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { MAX_FONT_SCALE } from './band-metrics';
+import { OffscreenIndicator, SIDES } from './OffscreenIndicator';
 import { projectDay, type TimeProjection } from './time-projection';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useDateFormatters, useToday } from '../../providers/CalendarProvider';
 import { applyOpacity, colors, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 export interface NextCheckpointLabelProps {
   checkpoint: Checkpoint;
@@ -18,7 +20,7 @@ export interface NextCheckpointLabelProps {
 
 const EDGE_INSET = spacing.gutter;
 
-/** Follows the checkpoint's marker, and stops at the viewport's edge when the marker leaves. */
+/** Follows the checkpoint's marker. When that leaves, it stops at the edge and points toward it. */
 export function NextCheckpointLabel({
   checkpoint,
   projection,
@@ -27,7 +29,7 @@ export function NextCheckpointLabel({
 }: NextCheckpointLabelProps) {
   const isOverdue = getCheckpointState(checkpoint, useToday()) === 'overdue';
   const { formatRelativeDate } = useDateFormatters();
-  const [{ width }, handleLayout] = useLayoutSize();
+  const [{ width, height }, handleLayout] = useLayoutSize();
   const day = toEpochDay(checkpoint.dueDate);
   const maxX = projection.width - EDGE_INSET - width;
   // The text extends away from the Today line.
@@ -57,6 +59,18 @@ export function NextCheckpointLabel({
           {formatRelativeDate(checkpoint.dueDate)}
         </AppText>
       </Animated.View>
+      {SIDES.map((side) => (
+        <OffscreenIndicator
+          key={side}
+          side={side}
+          day={day}
+          projection={projection}
+          top={top + (height - sizes.iconSmall) / 2}
+          inset={spacing.xxs}
+        >
+          <Icon name={`chevron-${side}`} size={sizes.iconSmall} color={colors.text} />
+        </OffscreenIndicator>
+      ))}
     </>
   );
 }

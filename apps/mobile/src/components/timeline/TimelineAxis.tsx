@@ -6,6 +6,7 @@ import { AxisControl } from './AxisControl';
 import { AxisLabel } from './AxisLabel';
 import { MAX_FONT_SCALE } from './band-metrics';
 import { EdgeButton } from './EdgeButton';
+import { SIDES } from './OffscreenIndicator';
 import { getTimeTransform, projectDay } from './time-projection';
 import type { TimeViewport } from './useTimeViewport';
 import { useToday } from '../../providers/CalendarProvider';
@@ -17,8 +18,6 @@ export interface TimelineAxisProps {
   ticks: readonly AxisTick[];
   textScale: number;
 }
-
-const SIDES = ['left', 'right'] as const;
 
 export function TimelineAxis({ viewport, ticks, textScale }: TimelineAxisProps) {
   const { projection, range, zoomStep, scrollToDay } = viewport;

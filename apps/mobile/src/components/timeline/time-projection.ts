@@ -6,6 +6,8 @@ export interface TimeProjection {
   centerDay: SharedValue<number>;
   /** Multiplies `pointsPerDay` during a pinch and a change of zoom step. It is 1 at rest. */
   scaleX: SharedValue<number>;
+  /** True if the latest touch stopped the momentum of `centerDay`. */
+  wasMomentumStopped: SharedValue<boolean>;
   pointsPerDay: number;
   width: number;
 }

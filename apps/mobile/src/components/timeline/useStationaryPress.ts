@@ -7,11 +7,11 @@ import type { TimeProjection } from './time-projection';
 const MAX_PRESS_MOVEMENT = 4;
 
 /**
- * Returns `Pressable` handlers that ignore a press during which the timeline moved.
+ * Returns `Pressable` handlers that ignore a press that moved the timeline or stopped it.
  * `position` is relative to the pressed view, and a screen reader's activation has none.
  */
 export function useStationaryPress(
-  { centerDay, pointsPerDay }: TimeProjection,
+  { centerDay, wasMomentumStopped, pointsPerDay }: TimeProjection,
   onPress: (position?: Point) => void,
 ) {
   const pressStart = useRef<{ position: Point; day: number }>(undefined);
@@ -23,6 +23,8 @@ export function useStationaryPress(
     onPress: () => {
       const start = pressStart.current;
       pressStart.current = undefined;
+      if (start && wasMomentumStopped.get()) return;
+
       const movement = start ? Math.abs(centerDay.get() - start.day) * pointsPerDay : 0;
       if (movement <= MAX_PRESS_MOVEMENT) onPress(start?.position);
     },

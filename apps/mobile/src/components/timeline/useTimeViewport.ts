@@ -44,9 +44,11 @@ export function useTimeViewport(goals: readonly Goal[]) {
   const { zoomStep } = view;
   const centerDay = useSharedValue(initialDay);
   const scaleX = useSharedValue(1);
+  const wasMomentumStopped = useSharedValue(false);
+  const pointsPerDay = POINTS_PER_DAY[zoomStep];
   const projection = useMemo(
-    (): TimeProjection => ({ centerDay, scaleX, pointsPerDay: POINTS_PER_DAY[zoomStep], width }),
-    [centerDay, scaleX, zoomStep, width],
+    (): TimeProjection => ({ centerDay, scaleX, wasMomentumStopped, pointsPerDay, width }),
+    [centerDay, scaleX, wasMomentumStopped, pointsPerDay, width],
   );
 
   useLayoutEffect(() => {
@@ -70,8 +72,8 @@ export function useTimeViewport(goals: readonly Goal[]) {
   /** The date at `focalX` stays at that position. */
   function setZoomStep(nextStep: ZoomStep, focalX = width / 2) {
     const focalOffset = focalX - width / 2;
-    const focalDay = centerDay.get() + focalOffset / POINTS_PER_DAY[zoomStep];
-    const scaleRatio = POINTS_PER_DAY[zoomStep] / POINTS_PER_DAY[nextStep];
+    const focalDay = centerDay.get() + focalOffset / pointsPerDay;
+    const scaleRatio = pointsPerDay / POINTS_PER_DAY[nextStep];
     setView({
       resetKey,
       zoomStep: nextStep,

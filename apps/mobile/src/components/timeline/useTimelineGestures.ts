@@ -25,7 +25,7 @@ const PINCH_FEEDBACK_EXPONENT = 0.25;
 
 /** `timeGesture` pans and zooms. `scrollGesture` is for the vertical list inside its detector. */
 export function useTimelineGestures({ projection, range, zoomStep, setZoomStep }: TimeViewport) {
-  const { centerDay, scaleX, pointsPerDay } = projection;
+  const { centerDay, scaleX, wasMomentumStopped, pointsPerDay } = projection;
   const { firstDay, lastDay } = range;
   const [scrollGesture] = useState(() => Gesture.Native());
   const startFocalX = useSharedValue(0);
@@ -42,7 +42,10 @@ export function useTimelineGestures({ projection, range, zoomStep, setZoomStep }
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
     .blocksExternalGesture(scrollGesture)
-    .onBegin(() => cancelAnimation(centerDay))
+    .onBegin(() => {
+      wasMomentumStopped.set(false);
+      cancelAnimation(centerDay);
+    })
     .onChange(({ changeX }) => {
       const day = centerDay.get();
       const factor = day < firstDay || day > lastDay ? OVERSCROLL_FACTOR : 1;
@@ -54,7 +57,12 @@ export function useTimelineGestures({ projection, range, zoomStep, setZoomStep }
         centerDay.set(withTiming(nearestDay, SETTLE_TIMING));
       } else if (wasActive) {
         const velocity = -velocityX / pointsPerDay;
-        centerDay.set(withDecay({ velocity, clamp: [firstDay, lastDay], rubberBandEffect: true }));
+        centerDay.set(
+          withDecay(
+            { velocity, clamp: [firstDay, lastDay], rubberBandEffect: true },
+            (isFinished) => wasMomentumStopped.set(!isFinished),
+          ),
+        );
       }
     });
 
