@@ -1,9 +1,4 @@
-import SkiaEnvironment from '@shopify/react-native-skia/jestEnv.js';
+// CanvasKit loads outside the test's realm and checks gradient colors with `instanceof Array`.
+Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray });
 
-export default class TestEnvironment extends SkiaEnvironment {
-  async setup() {
-    await super.setup();
-    // CanvasKit loads outside the test's realm and checks gradient colors with `instanceof Array`.
-    Object.setPrototypeOf(this.global.Array.prototype, Array.prototype);
-  }
-}
+export { default } from '@shopify/react-native-skia/jestEnv.js';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { act, cleanupAsync, screen, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -10,6 +10,10 @@ import { dismissToast } from '../../src/lib/toast-store';
 import { DeviceServicesContext } from '../../src/providers/services';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../app');
+
+// With a cold transform cache, loading the routes inside a test could exceed its timeout.
+const loadRoute = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of loadRoute.keys()) loadRoute(routePath);
 
 /** A query that depends on another needs one more timer tick. No screen chains more than this. */
 const MAX_UPDATE_DEPTH = 6;

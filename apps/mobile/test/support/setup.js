@@ -1,3 +1,6 @@
+// The preset's mock records each call, and React's scheduler makes one for each unit of work.
+performance.now = Date.now;
+
 // expo-router's testing library installs an incomplete Reanimated mock. The real module runs instead.
 require('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
