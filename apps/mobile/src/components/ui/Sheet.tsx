@@ -6,7 +6,7 @@ import { SheetFooter } from './SheetFooter';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 export interface SheetProps extends Omit<SheetFrameProps, 'snapPoints'> {
   /** Stays in view while the content scrolls. */
