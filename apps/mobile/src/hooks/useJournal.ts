@@ -1,7 +1,6 @@
 import {
   countGoalEntries,
   deleteEntry,
-  deleteOrphanedFiles,
   listCheckpointEntries,
   listEntryDrafts,
   listJournalPage,
@@ -19,7 +18,6 @@ import {
   useQueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useServices } from '../providers/services';
 
@@ -113,12 +111,4 @@ export function useToggleEntryCollapsed() {
     onError: (_error, { checkpointId }) =>
       queryClient.invalidateQueries({ queryKey: journalKeys.entries(checkpointId) }),
   });
-}
-
-/** Deletes the photos and temporary copies that the previous run left behind. */
-export function useStartupPhotoCleanup(): void {
-  const services = useServices();
-  useEffect(() => {
-    void deleteOrphanedFiles(services);
-  }, [services]);
 }
