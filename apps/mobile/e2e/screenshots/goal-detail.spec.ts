@@ -92,6 +92,7 @@ test('overdue goal, then archived', async ({ page }) => {
 
   await tapButton(page, 'Goal options');
   await tapButton(page, 'Archive goal');
+  await expect(page.getByRole('button', { name: 'Restore goal' })).toBeVisible();
   await saveScreenshot(page, 'goal-archived');
 });
 
@@ -115,6 +116,7 @@ test('first goal with one checkpoint that cannot be rescheduled', async ({ page 
   await tapButton(page, /^A clear night/);
   await tapButton(page, 'Illuminate');
   await expect(page.getByText('Constellation complete')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport();
   await saveScreenshot(page, 'goal-summary-one-checkpoint');
 });
 
