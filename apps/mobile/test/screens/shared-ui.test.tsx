@@ -1,6 +1,6 @@
 import { buildGoal } from '@starwend/core/test/goal-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import { showToast, TOAST_DURATION_MS } from '../../src/lib/toast-store';
 import { motion, spacing } from '../../src/theme';
@@ -60,6 +60,17 @@ describe('sheet', () => {
 
     expect(queryMenuHeading()).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    it("closes on the system's Back button and leaves its screen open", async () => {
+      await openGoalMenu();
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await flushUpdates();
+
+      expect(screen.getByRole('button', { name: 'Goal options' })).toBeOnTheScreen();
+    });
+  }
 });
 
 describe('dialog', () => {
