@@ -1,11 +1,5 @@
 import { router } from 'expo-router';
 
-/** Goes back, or to the home screen if the current screen is the only one in the stack. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export function navigateHome(): void {
   router.dismissTo('/');
 }
