@@ -33,7 +33,7 @@ export function RasterImage(props: RasterImageProps) {
   return (
     <Image
       aria-hidden
-      cachePolicy="none"
+      cachePolicy="memory"
       source={renderDataUri(props)}
       style={{ width: props.width, height: props.height }}
     />
