@@ -13,7 +13,8 @@ import { drawSamplePhoto } from './sample-data/sample-photo';
 import { installAccessibilityEvents } from './stand-ins/accessibility-events';
 import { getStatementCount } from './stand-ins/preview-connection';
 import { installReturnKeyHandler } from './stand-ins/return-key';
-import { applyTouchActionDuringTouches } from './touch-scrolling';
+import { installSurfaceRelease } from './stand-ins/surface-release';
+import { applyTouchActionDuringTouches } from './stand-ins/touch-scrolling';
 import { openSqlConnection } from '../src/device/sql-connection';
 
 declare global {
@@ -51,6 +52,7 @@ export async function renderPreviewApp(): Promise<void> {
   window.starwendPreview = { state: usePreviewState, services, getStatementCount };
   installAccessibilityEvents();
   installReturnKeyHandler();
+  installSurfaceRelease();
   applyTouchActionDuringTouches();
 
   registerRootComponent(function PreviewRoot() {
