@@ -126,6 +126,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
+          selector:
+            "CallExpression[callee.name='memo'] CallExpression[callee.name='useEffectEvent']",
+          message: 'React 19.2 never updates an effect event in a memo component.',
+        },
+        {
           selector: "Literal[value='web']",
           message: 'The app has no web branch. Hand a stand-in in from dev/.',
         },

@@ -30,6 +30,7 @@ export default defineConfig({
     {
       name: '320x568',
       testDir: 'e2e/screenshots',
+      testIgnore: 'completion-frames.spec.ts',
       use: { deviceScaleFactor: 2, viewport: { width: 320, height: 568 } },
     },
   ],
@@ -40,6 +41,6 @@ export default defineConfig({
         cwd: '../..',
         env: { NO_UPDATE_CHECK: '1' },
         port: EXPORT_PORT,
-        timeout: 600_000,
+        timeout: 1_200_000,
       },
 });

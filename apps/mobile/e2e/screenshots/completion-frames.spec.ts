@@ -33,7 +33,6 @@ async function saveFrames(page: Page, name: string, frameCount: number, interval
 }
 
 test.slow();
-test.skip(({ viewport }) => viewport?.width !== 390, 'One screen size shows the motion');
 
 test('completion frames', async ({ page }) => {
   await startCompletion(page, 3);
