@@ -25,6 +25,9 @@ const WIDTH_PER_MARKER = 18;
 const AREA_PER_MARKER = 80 * 80;
 const MIN_SCALE = 0.18;
 
+/** Below this height, the insets of full-size markers would flatten a diagonal path. */
+const DIAGONAL_HEIGHT = 230;
+
 const layouts = {
   horizontal: {
     computePoints: computeHorizontalLayout,
@@ -33,7 +36,7 @@ const layouts = {
   diagonal: {
     computePoints: computeDiagonalLayout,
     getUncrowdedScale: ({ width, height }: Size, count: number) =>
-      Math.sqrt((width * height) / (count * AREA_PER_MARKER)),
+      Math.min(Math.sqrt((width * height) / (count * AREA_PER_MARKER)), height / DIAGONAL_HEIGHT),
   },
 };
 

@@ -51,7 +51,7 @@ export const CompletedGoalTile = memo(function CompletedGoalTile({
           {goal.title}
         </AppText>
         <AppText variant="small" color={colors.textMuted}>
-          {count} · {date}
+          {count} · {date.replaceAll(' ', '\u00a0')}
         </AppText>
       </View>
     </PressableScale>

@@ -75,7 +75,7 @@ export function NewGoalPrompt({ variant }: NewGoalPromptProps) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 3, minHeight: 210 },
+  illustration: { flexGrow: 3, minHeight: 150 },
   text: { alignSelf: 'center', gap: spacing.sm, maxWidth: 290 },
   actions: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
