@@ -28,7 +28,7 @@ result.catch(() => undefined);
 const metro = spawn('npm run dev -w @starwend/mobile', {
   shell: true,
   stdio: 'inherit',
-  env: getAppEnvironment((await lanNetwork()).address),
+  env: getAppEnvironment((await lanNetwork({ noDhcp: true })).address),
 });
 metro.on('exit', (exitCode) => {
   process.exitCode = exitCode ?? 0;
