@@ -1,8 +1,6 @@
-// Starts the server, Metro for the phone and the browser preview.
-import { spawn } from 'node:child_process';
-
-import concurrently from 'concurrently';
-import { lanNetwork } from 'lan-network';
+// Starts Metro for the phone, the browser preview and the server.
+import { concurrently } from 'concurrently';
+import { lanNetworkSync } from 'lan-network';
 
 const SERVER_PORT = process.env.PORT ?? '3000';
 
@@ -12,25 +10,29 @@ function getAppEnvironment(serverHost: string) {
 
 const { commands, result } = concurrently(
   [
-    { name: 'server', command: 'npm run dev --prefix server', env: { PORT: SERVER_PORT } },
+    {
+      name: 'phone',
+      command: 'npm run dev -w @starwend/mobile',
+      env: getAppEnvironment(lanNetworkSync({ noDhcp: true }).address),
+      // Expo prints its QR code and reads key commands only if it has the terminal itself.
+      raw: true,
+    },
     {
       name: 'preview',
       command: 'npm run dev -w @starwend/preview',
       env: getAppEnvironment('localhost'),
     },
+    { name: 'server', command: 'npm run dev --prefix server', env: { PORT: SERVER_PORT } },
   ],
   { prefixColors: 'auto' },
 );
-// The app keeps running if the server cannot start. concurrently has printed the failure.
-result.catch(() => undefined);
 
-// Expo prints its QR code and reads key commands only if it has the terminal to itself.
-const metro = spawn('npm run dev -w @starwend/mobile', {
-  shell: true,
-  stdio: 'inherit',
-  env: getAppEnvironment((await lanNetwork({ noDhcp: true })).address),
+// Expo consumes Ctrl+C, so its exit ends the other commands. The server's exit ends nothing.
+const [phoneCommand, ...otherCommands] = commands;
+phoneCommand?.close.subscribe(({ exitCode }) => {
+  if (typeof exitCode === 'number') process.exitCode = exitCode;
+  for (const command of otherCommands) command.kill();
 });
-metro.on('exit', (exitCode) => {
-  process.exitCode = exitCode ?? 0;
-  for (const command of commands) command.kill();
-});
+
+// concurrently has already printed each failure.
+result.catch(() => undefined);
