@@ -15,7 +15,7 @@ export interface TimelineGridProps {
 const LINE_PROPS = { mode: 'lines', style: 'stroke', strokeWidth: sizes.border } as const;
 const MAJOR_COLOR = applyOpacity(colors.text, 0.05);
 const MINOR_COLOR = applyOpacity(colors.text, 0.2);
-const TODAY_COLORS = [0.55, 0.22, 0.06].map((opacity) => applyOpacity(colors.text, opacity));
+const TODAY_COLORS = [0.36, 0.2, 0.06].map((opacity) => applyOpacity(colors.text, opacity));
 
 function createLinePoints(ticks: readonly AxisTick[], length: number): Point[] {
   return ticks.flatMap(({ x }) => [
