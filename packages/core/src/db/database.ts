@@ -27,6 +27,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     await connection.executeScript('PRAGMA foreign_keys = ON');
     // Deleted text must stay neither in free pages nor in a write-ahead log.
     await connection.executeScript('PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE');
+    // A search reads every entry, and 5,000 of them exceed the default cache of 2,000 KiB.
+    await connection.executeScript('PRAGMA cache_size = -16000');
   } catch (error) {
     await connection.close();
     throw error;

@@ -8,8 +8,8 @@ import { COMPRESSION_METHODS, readRange, readRecord } from './records';
 
 const LOCAL_HEADER_LENGTH = 30;
 
-/** Deflate expands at most 1,032 times, so one chunk inflates to less than 17 MB. */
-const INPUT_CHUNK_BYTE_COUNT = 16 * 1024;
+/** The inflater copies its buffers on each push. One chunk inflates to less than 68 MB. */
+const INPUT_CHUNK_BYTE_COUNT = 64 * 1024;
 
 /** Two stored blocks. More input without any output is data past the end of the stream. */
 const MAX_PENDING_BYTE_COUNT = 128 * 1024;
